@@ -1,5 +1,7 @@
 import type { Model } from '../api/model'
+import { BUILT_IN, type BuiltInId } from '../builtInModels'
 import type { Order } from '../order'
+import { understandCamera, understandCarryOn, understandPassage } from './understandCamera'
 
 /** What a built-in model makes of a prompt, shown before any charge. */
 export interface Understanding {
@@ -11,7 +13,20 @@ export interface Understanding {
   refusal?: string
 }
 
-/** Null for a model that reads prompts in its own way. */
-export function understand(_order: Order, model: Model): Understanding | null {
-  return model.kind === 'builtIn' ? { understood: [], notes: [] } : null
+const FLAT = { parallax: false }
+
+const READERS: Partial<Record<BuiltInId, (order: Order) => Understanding>> = {
+  [BUILT_IN.depthCamera]: (order) => understandCamera(order),
+  [BUILT_IN.panZoom]: (order) => understandCamera(order, FLAT),
+  [BUILT_IN.depthPassage]: (order) => understandPassage(order),
+  [BUILT_IN.quickSound]: (order) =>
+    order.mode === 'transition' ? understandPassage(order, FLAT) : understandCamera(order, FLAT),
+  [BUILT_IN.collage]: (order) => understandCamera(order),
+  [BUILT_IN.carryOn]: understandCarryOn
+}
+
+/** Null for a model that reads prompts in its own way, or takes none. */
+export function understand(order: Order, model: Model): Understanding | null {
+  const read = model.kind === 'builtIn' ? READERS[model.id as BuiltInId] : undefined
+  return read?.(order) ?? null
 }
