@@ -1,19 +1,10 @@
-/** Each is also a Tailwind colour: `bg-panel`, `text-muted`, `border-line`. */
-export const colors = {
-  page: '#0b0d12',
-  panel: '#171b23',
-  raised: '#232936',
-  line: '#303847',
-  bright: '#f3f5fa',
-  muted: '#acb6c9',
-  accent: '#38bdf8',
-  sky: '#70d5ff',
-  /** Text and icons on an accent or bright fill. */
-  ink: '#071b28',
-  danger: '#ff8d9a',
-  success: '#7dddb0',
-  warning: '#f59e0b'
-} as const
+import palette from './colors.json'
+
+/**
+ * Each is also a Tailwind colour: `bg-panel`, `text-muted`, `border-line`. `ink` goes on an accent or
+ * bright fill. They are JSON because the app config, which cannot import TypeScript, reads them too.
+ */
+export const colors = palette
 export type ColorName = keyof typeof colors
 
 /** Tailwind's `rounded-sm` to `rounded-xl`. */
