@@ -22,11 +22,19 @@ export const promptSchema = z
 export const framingSchema = z.object({ x: z.number(), y: z.number(), zoom: z.number() })
 export type Framing = z.infer<typeof framingSchema>
 
+/** What an automatic framing looks at. Each take of a size is a different view of the photo. */
+export const aimSchema = z.object({
+  size: z.enum(['wide', 'medium', 'close', 'detail']),
+  take: z.int().min(0).max(LIMITS.maxShots)
+})
+export type Aim = z.infer<typeof aimSchema>
+
 export const shotSchema = z.object({
   prompt: promptSchema,
   seconds: z.number(),
   move: z.enum(MOVES),
   framing: framingSchema.optional(),
+  aim: aimSchema.optional(),
   join: z.enum(JOINS)
 })
 export type Shot = z.infer<typeof shotSchema>

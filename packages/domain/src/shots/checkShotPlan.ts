@@ -2,16 +2,20 @@ import type { Shot } from '../api/job'
 import { LIMITS } from '../limits'
 
 const { minShots, maxShots, minShotSeconds, shotSecondsStep } = LIMITS
-const MAX_ZOOM = 8
+export const MAX_ZOOM = 8
+
+export function shotsThatFit(totalSeconds: number): number {
+  return Math.min(maxShots, Math.max(0, Math.floor(totalSeconds / minShotSeconds)))
+}
 
 export function checkShotCount(count: number, totalSeconds: number): string | null {
   const rule = `Multi-shot takes ${minShots} to ${maxShots} shots`
   if (count > maxShots) return `Shot ${maxShots + 1} is too many: ${rule}.`
   if (count < minShots) return `Shot ${Math.max(count, 0) + 1} is missing: ${rule}.`
   const needed = count * minShotSeconds
-  return needed > totalSeconds
-    ? `${count} shots need at least ${needed} s, as each lasts ${minShotSeconds} s or more.`
-    : null
+  if (needed <= totalSeconds) return null
+  const first = shotsThatFit(totalSeconds) + 1
+  return `Shot ${first} does not fit: ${count} shots need at least ${needed} s, as each lasts ${minShotSeconds} s or more.`
 }
 
 function checkShot({ seconds, framing }: Shot): string | null {
@@ -34,7 +38,7 @@ export function sumSeconds(shots: readonly Pick<Shot, 'seconds'>[]): number {
 
 /** What is wrong with a plan, naming the shot, or null. */
 export function checkShotPlan(plan: readonly Shot[], totalSeconds: number): string | null {
-  const countFault = checkShotCount(plan.length, Infinity)
+  const countFault = checkShotCount(plan.length, totalSeconds)
   if (countFault) return countFault
   for (const [index, shot] of plan.entries()) {
     const fault = checkShot(shot)
