@@ -1,0 +1,79 @@
+import type { Size } from '@photovideo/domain'
+import { fileArg } from '../ffmpeg/runFfmpeg'
+import { startTool } from '../ffmpeg/startTool'
+import { finalVideoArgs } from './finalEncoding'
+import { RGB_TO_VIDEO, TAG_BT709 } from './videoInput'
+
+/** `yuv420p` is planar, BT.709 and limited range; `rgb24` is sRGB. */
+export type PixelFormat = 'yuv420p' | 'rgb24'
+
+export interface EncoderOptions {
+  outputPath: string
+  /** Of the frames that are written. */
+  size: Size
+  fps: number
+  keyframes?: readonly number[]
+  pixelFormat?: PixelFormat
+  /** A last filter chain for the frames, and the rate that comes out of it. */
+  finish?: { filter: string; fps: number }
+  signal?: AbortSignal
+}
+
+export interface Encoder {
+  /** Resolves once the frame's memory may be reused. */
+  write(frame: Uint8Array): Promise<void>
+  finish(): Promise<void>
+  /** Ends the process without finishing the file. Harmless after `finish`, so it suits `finally`. */
+  stop(): void
+}
+
+export function frameBytes({ width, height }: Size, pixelFormat: PixelFormat): number {
+  return width * height * (pixelFormat === 'rgb24' ? 3 : 1.5)
+}
+
+/** Streams raw frames into the final encoding. */
+export function openEncoder(options: EncoderOptions): Encoder {
+  const { outputPath, size, fps, keyframes, pixelFormat = 'yuv420p', finish, signal } = options
+  const filters = [
+    ...(pixelFormat === 'rgb24' ? [RGB_TO_VIDEO] : []),
+    TAG_BT709,
+    ...(finish ? [finish.filter] : []),
+    'setsar=1'
+  ]
+  const ffmpeg = startTool(
+    'ffmpeg',
+    [
+      ...['-y', '-f', 'rawvideo', '-pix_fmt', pixelFormat, '-framerate', String(fps)],
+      ...['-video_size', `${size.width}x${size.height}`, '-i', 'pipe:0', '-vf', filters.join(',')],
+      ...finalVideoArgs({ fps: finish?.fps ?? fps, keyframes }),
+      fileArg(outputPath)
+    ],
+    { signal }
+  )
+  ffmpeg.stdout.resume()
+  return {
+    async write(frame) {
+      const failed = await new Promise((resolve) => ffmpeg.stdin.write(frame, resolve))
+      // The pipe breaks when ffmpeg has ended: either it failed, or it has all that it needs.
+      if (failed) await ffmpeg.done
+    },
+    async finish() {
+      ffmpeg.stdin.end()
+      await ffmpeg.done
+    },
+    stop: ffmpeg.stop
+  }
+}
+
+export async function encodeFrames(
+  frames: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+  options: EncoderOptions
+): Promise<void> {
+  const encoder = openEncoder(options)
+  try {
+    for await (const frame of frames) await encoder.write(frame)
+    await encoder.finish()
+  } finally {
+    encoder.stop()
+  }
+}
