@@ -1,0 +1,9 @@
+// A browser has no keychain; its storage is at least private to this origin.
+
+export async function readSecret(key: string): Promise<string | null> {
+  return localStorage.getItem(key)
+}
+
+export async function writeSecret(key: string, value: string): Promise<void> {
+  localStorage.setItem(key, value)
+}
