@@ -12,6 +12,8 @@ export interface Studio {
   models(): Model[]
   find(modelId: string): { offer: Offer; provider: Provider } | undefined
   holdsProviderKey: boolean
+  /** The chat model that writes prompts and plans, if the operator named one. */
+  writer?: { model: string; fault(): string | undefined }
   enhance(request: EnhanceRequest): Promise<string>
   planShots(request: ShotsRequest): Promise<Shot[]>
   analysePhoto(photo: Buffer | string): Promise<PhotoAnalysis>
