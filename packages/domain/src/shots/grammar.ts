@@ -1,6 +1,7 @@
-import type { Aim, Shot } from '../api/job'
+import { aimSchema, type Aim, type Shot } from '../api/job'
 import type { Join, Move } from '../vocabulary'
 
+export const SHOT_SIZES = aimSchema.shape.size.options
 export type ShotSize = Aim['size']
 
 export const SIZE_LABELS: Record<ShotSize, string> = {

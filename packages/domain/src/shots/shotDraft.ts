@@ -22,7 +22,7 @@ const planSourceSchema = z.discriminatedUnion('from', [
     plan: z.array(shotSchema).readonly(),
     /** The prompt that it was planned from, and the photo that its own framings were set on. */
     prompt: z.string(),
-    photoUri: z.string().nullable()
+    photoId: z.string().nullable()
   })
 ])
 export type PlanSource = z.infer<typeof planSourceSchema>
@@ -32,16 +32,15 @@ export const shotDraftSchema = z.object({
   on: z.boolean(),
   source: planSourceSchema,
   /** Kept with the draft, so that the same shots come back after a restart with no network. */
-  suggested: z
-    .object({ photoUri: z.string(), framings: z.array(suggestedFramingSchema) })
-    .nullable()
+  suggested: z.object({ photoId: z.string(), framings: z.array(suggestedFramingSchema) }).nullable()
 })
 export type ShotDraft = z.infer<typeof shotDraftSchema>
 
 export const NO_SHOTS: ShotDraft = { on: false, source: { from: 'prompt' }, suggested: null }
 
 export interface ShotPhoto extends Size {
-  uri: string
+  /** Stays the same across restarts, as a file's address does not. */
+  id: string
 }
 
 /** The rest of the Composer, as a plan sees it. */
@@ -66,7 +65,7 @@ export function sourcePlan(source: PlanSource, { order, photo }: ShotSetting): S
   return rescalePlan(source.plan, seconds).map((shot) => ({
     ...shot,
     prompt: shot.prompt === source.prompt ? prompt : shot.prompt,
-    framing: source.photoUri === photo?.uri ? shot.framing : undefined
+    framing: source.photoId === photo?.id ? shot.framing : undefined
   }))
 }
 
@@ -79,7 +78,7 @@ export function editSource(
     from: 'edits',
     plan: editPlan(sourcePlan(source, setting), command),
     prompt: isOutdated(source, setting) ? source.prompt : effectivePrompt(setting.order),
-    photoUri: setting.photo?.uri ?? null
+    photoId: setting.photo?.id ?? null
   }
 }
 
@@ -96,7 +95,7 @@ export function isOutdated(
 }
 
 export function suggestionsFor(draft: ShotDraft, photo: ShotPhoto | null): SuggestedFraming[] {
-  return draft.suggested && draft.suggested.photoUri === photo?.uri ? draft.suggested.framings : []
+  return draft.suggested && draft.suggested.photoId === photo?.id ? draft.suggested.framings : []
 }
 
 /** The plan that the preview plays and the order carries. */
@@ -123,12 +122,10 @@ export function shotOrderFields(
   return { multiShot: true, shots: shotPlan.length, shotPlan }
 }
 
-/** Reopens a job's plan. `photoUri` is where the Composer keeps that job's photo. */
-export function shotDraftFromJob(
-  job: Job,
-  photoUri: string | null = job.inputs[0]?.previewUrl ?? null
-): ShotDraft {
+/** Reopens a job's plan, on the photo that the server kept for it. */
+export function shotDraftFromJob(job: Job): ShotDraft {
   if (!job.shotPlan) return NO_SHOTS
-  const source = { plan: job.shotPlan, prompt: effectivePrompt(job), photoUri }
+  const photoId = job.inputs[0]?.id ?? null
+  const source = { plan: job.shotPlan, prompt: effectivePrompt(job), photoId }
   return { ...NO_SHOTS, on: true, source: { from: 'edits', ...source } }
 }

@@ -2,15 +2,18 @@ import type { Join } from '../vocabulary'
 import type { ShotSize } from './grammar'
 
 const SIZE_WORDS: [ShotSize, RegExp][] = [
-  ['detail', /\b(?:extreme(?:ly)? close[- ]?ups?|macro|details?|insert shot)\b/i],
+  [
+    'detail',
+    /\b(?:extreme(?:ly)? close[- ]?ups?|macro|(?:detail|insert) shot|(?<!fine |rich |high )details? (?:of|on)|(?<=^|\b(?:a|the|on) )details?)\b/i
+  ],
   ['close', /\b(?:close[- ]?ups?|close (?:shot|on|view)|up close|tight (?:shot|on)|head ?shot)\b/i],
   [
     'medium',
-    /\b(?:medium(?:[- ](?:shot|view))|mid[- ]shot|waist[- ]up|(?:mov|get|go)\w* closer)\b/i
+    /\b(?:medium(?:[- ](?:shot|view)|(?=[,.:]|$))|mid[- ]shot|waist[- ]up|(?:mov|get|go)\w* closer)\b/i
   ],
   [
     'wide',
-    /\b(?:wide(?:[- ](?:shot|angle|view))?(?! (?:open|eyed|awake))|establishing|long shot|full (?:shot|view)|aerial|(?:whole|entire|full) (?:scene|photo|picture|image))\b/i
+    /\b(?:wide[- ](?:shot|angle|view)|wide(?= ?(?:[,.:]|$)| (?:on|of|and)\b)|establishing|long shot|full (?:shot|view)|aerial|(?:whole|entire|full) (?:scene|photo|picture|image))\b/i
   ],
   ['close', /\b(?:on|to|into) (?:the|her|his|its|their|my|our|\w+['’]s) (?:faces?|eyes?|smile)\b/i]
 ]

@@ -1,5 +1,5 @@
-import type { Mode } from '@photovideo/domain'
-import { useMemo, type ReactElement } from 'react'
+import type { Mode, ShotDraft } from '@photovideo/domain'
+import { useCallback, useMemo, type ReactElement } from 'react'
 import { ShotPlanner } from '@/components/shots/ShotPlanner'
 import { useInputUri } from '@/hooks/useInputUri'
 import { useOrder } from '@/hooks/useOrder'
@@ -19,6 +19,8 @@ export function ShotsField({ mode }: { mode: Mode }): ReactElement | null {
   }))
   const uri = useInputUri(input)
   const photo = useMemo(() => planned && { ...planned, uri: uri ?? '' }, [planned, uri])
+  const setShots = useCallback((next: ShotDraft) => changeDraft(mode, { shots: next }), [mode])
+  const setSeconds = useCallback((seconds: number) => changeDraft(mode, { seconds }), [mode])
 
   if (!model) return null
   return (
@@ -27,8 +29,8 @@ export function ShotsField({ mode }: { mode: Mode }): ReactElement | null {
       model={model}
       photo={photo}
       draft={shots}
-      onChange={(changed) => changeDraft(mode, { shots: changed })}
-      onSecondsChange={(seconds) => changeDraft(mode, { seconds })}
+      onChange={setShots}
+      onSecondsChange={setSeconds}
     />
   )
 }

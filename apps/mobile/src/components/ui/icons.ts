@@ -23,6 +23,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard'
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import Clock from 'lucide-react-native/icons/clock'
 import Coins from 'lucide-react-native/icons/coins'
+import Contrast from 'lucide-react-native/icons/contrast'
 import Copy from 'lucide-react-native/icons/copy'
 import CopyPlus from 'lucide-react-native/icons/copy-plus'
 import Cpu from 'lucide-react-native/icons/cpu'
@@ -42,6 +43,7 @@ import Images from 'lucide-react-native/icons/images'
 import Info from 'lucide-react-native/icons/info'
 import Layers from 'lucide-react-native/icons/layers'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import Link from 'lucide-react-native/icons/link'
 import Lock from 'lucide-react-native/icons/lock'
 import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import Minus from 'lucide-react-native/icons/minus'
@@ -57,10 +59,13 @@ import Plus from 'lucide-react-native/icons/plus'
 import Redo2 from 'lucide-react-native/icons/redo-2'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Scissors from 'lucide-react-native/icons/scissors'
 import Settings from 'lucide-react-native/icons/settings'
 import Share from 'lucide-react-native/icons/share'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import SkipBack from 'lucide-react-native/icons/skip-back'
+import SkipForward from 'lucide-react-native/icons/skip-forward'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import StepForward from 'lucide-react-native/icons/step-forward'
@@ -104,6 +109,7 @@ export const ICONS = {
   'clipboard-paste': ClipboardPaste,
   clock: Clock,
   coins: Coins,
+  contrast: Contrast,
   copy: Copy,
   'copy-plus': CopyPlus,
   cpu: Cpu,
@@ -123,6 +129,7 @@ export const ICONS = {
   info: Info,
   layers: Layers,
   'layout-grid': LayoutGrid,
+  link: Link,
   lock: Lock,
   'maximize-2': Maximize2,
   minus: Minus,
@@ -138,10 +145,13 @@ export const ICONS = {
   'redo-2': Redo2,
   'refresh-cw': RefreshCw,
   'rotate-ccw': RotateCcw,
+  'rotate-cw': RotateCw,
   scissors: Scissors,
   settings: Settings,
   share: Share,
   'shield-check': ShieldCheck,
+  'skip-back': SkipBack,
+  'skip-forward': SkipForward,
   'sliders-horizontal': SlidersHorizontal,
   sparkles: Sparkles,
   'step-forward': StepForward,

@@ -1,0 +1,124 @@
+import { Canvas, Circle, Group, Rect, RoundedRect, type SkImage } from '@shopify/react-native-skia'
+import { memo, type ReactElement } from 'react'
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
+import { colors, radii } from '@/theme'
+import { filmSeconds, viewUniforms, type Film } from '../model/film'
+import { RULER_HEIGHT, STRIP_HEIGHT, TILE_HEIGHT, xAt } from '../model/stripLayout'
+import type { Footage } from '../state/useShotPhoto'
+import { useTileBox } from '../strip/tileBox'
+import type { StripMotion } from '../strip/useStripGestures'
+import { SceneShader, usePicture } from './SceneShader'
+
+const TICKS_BOTTOM = RULER_HEIGHT - 5
+const CLOSEST_TICKS = 8
+const GRIP = { width: 12, height: 30 }
+
+interface Placed {
+  motion: StripMotion
+  index: number
+  scale: number
+}
+
+interface TileProps extends Placed {
+  film: Film
+  picture: SkImage | null
+  selected: boolean
+}
+
+function Tile({ film, picture, selected, motion, index, scale }: TileProps): ReactElement {
+  const box = useTileBox(motion, index, scale)
+  const width = useDerivedValue(() => box.get().width)
+  const zIndex = useDerivedValue(() => box.get().raise)
+  const transform = useDerivedValue(() => [
+    { translateX: box.get().left },
+    { translateY: RULER_HEIGHT - box.get().raise }
+  ])
+  const shape = { x: 0, y: 0, width, height: TILE_HEIGHT, r: radii.md }
+  const shot = film.shots[index]!
+  const frame = { width: TILE_HEIGHT * film.aspect, height: TILE_HEIGHT }
+  // A shot that continues starts on its neighbour's framing, and only ends on its own.
+  const uniforms = viewUniforms(shot, shot.join === 'continue' ? 1 : 0.5, 1, frame)
+  return (
+    <Group transform={transform} zIndex={zIndex}>
+      <RoundedRect {...shape} color={colors.raised}>
+        {picture && <SceneShader picture={picture} uniforms={uniforms} />}
+      </RoundedRect>
+      {selected && <RoundedRect {...shape} style="stroke" strokeWidth={2} color={colors.accent} />}
+    </Group>
+  )
+}
+
+function Grip({ motion: { edges, lifted, held }, index, scale }: Placed): ReactElement {
+  const transform = useDerivedValue(() => [
+    { translateX: xAt(edges.get()[index] ?? 0, scale) },
+    { translateY: RULER_HEIGHT + TILE_HEIGHT / 2 },
+    { scale: held.get()?.index === index ? 1.25 : 1 }
+  ])
+  const opacity = useDerivedValue(() => (lifted.get() ? 0 : 1))
+  return (
+    <Group transform={transform} opacity={opacity}>
+      <RoundedRect {...GRIP} x={-GRIP.width / 2} y={-GRIP.height / 2} r={5} color={colors.accent} />
+      <RoundedRect x={-1.5} y={-8} width={3} height={16} r={1.5} color="white" />
+    </Group>
+  )
+}
+
+function Ruler({ seconds, scale }: { seconds: number; scale: number }): ReactElement {
+  const every = scale / 2 >= CLOSEST_TICKS ? 0.5 : 1
+  const marks = Array.from({ length: seconds / every + 1 }, (_, at) => at * every)
+  return (
+    <Group color={colors.muted} opacity={0.5}>
+      {marks.map((mark) => {
+        const height = Number.isInteger(mark) ? 7 : 3
+        const x = Math.round(xAt(mark, scale))
+        return <Rect key={mark} x={x} y={TICKS_BOTTOM - height} width={1} height={height} />
+      })}
+    </Group>
+  )
+}
+
+interface StripCanvasProps {
+  film: Film
+  footage: Footage
+  motion: StripMotion
+  time: SharedValue<number>
+  selected: number
+  editable: boolean
+  width: number
+  scale: number
+}
+
+export const StripCanvas = memo(function StripCanvas(props: StripCanvasProps): ReactElement {
+  const { film, footage, motion, time, selected, editable, width, scale } = props
+  const picture = usePicture(footage)
+  const playhead = useDerivedValue(() => [
+    { translateX: xAt(Math.min(time.get(), filmSeconds(film)), scale) }
+  ])
+  return (
+    <Canvas colorSpace="srgb" style={{ width, height: STRIP_HEIGHT, pointerEvents: 'none' }}>
+      <Ruler seconds={filmSeconds(film)} scale={scale} />
+      <Group>
+        {film.shots.map((_, index) => (
+          <Tile
+            key={index}
+            {...{ film, picture, motion, index, scale }}
+            selected={index === selected}
+          />
+        ))}
+      </Group>
+      <Group transform={playhead} color={colors.bright}>
+        <Rect
+          x={-1}
+          y={TICKS_BOTTOM}
+          width={2}
+          height={RULER_HEIGHT + TILE_HEIGHT - TICKS_BOTTOM}
+        />
+        <Circle cx={0} cy={TICKS_BOTTOM - 2} r={6} />
+      </Group>
+      {editable &&
+        film.shots.map(
+          (_, index) => index > 0 && <Grip key={index} {...{ motion, index, scale }} />
+        )}
+    </Canvas>
+  )
+})

@@ -1,0 +1,3 @@
+export { FramingCanvas } from './FramingCanvas'
+export { PreviewCanvas } from './PreviewCanvas'
+export { StripCanvas } from './StripCanvas'
