@@ -1,3 +1,8 @@
 export * from './depth/depthMap'
 export { estimateDepth, prepareDepth } from './depth/estimateDepth'
 export { ensureDepthWeights, type DepthReadiness, type DownloadProgress } from './depth/weights'
+export { analysePhoto } from './framing/analysePhoto'
+export { makeCarryOn } from './carryOn/makeCarryOn'
+export { makeDepthPassage, makeFlatPassage } from './passage/makeDepthPassage'
+export { makeDepthCamera, makePanZoom } from './render/cameras'
+export { prepareRenderer } from './render/workshop'

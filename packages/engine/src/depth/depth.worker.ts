@@ -37,9 +37,12 @@ const calls = {
     await rawDepth(weights, { width, height, data })
   },
 
-  async estimate(weights: WeightsFile, guides: Guides): Promise<{ outlined: Plane; grown: Plane }> {
-    const { model } = await load(weights)
-    const outlined = refineDepth(await rawDepth(weights, guides.coarse), guides, model.outlineError)
+  async estimate(
+    weights: WeightsFile,
+    input: RgbPixels,
+    guides: Guides
+  ): Promise<{ outlined: Plane; grown: Plane }> {
+    const outlined = refineDepth(await rawDepth(weights, input), guides)
     return { outlined, grown: growNearThings(outlined) }
   }
 }

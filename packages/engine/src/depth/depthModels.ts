@@ -19,8 +19,6 @@ export interface DepthModel {
   patches: number
   /** The side, in input pixels, that one value of the map covers. */
   cell: number
-  /** How far, in input pixels, its outlines may lie from the picture's. */
-  outlineError: number
   toOnnx(weights: Buffer): Promise<Uint8Array>
 }
 
@@ -36,9 +34,8 @@ export const DINO: DepthModel = {
     sha256: 'ae1e99fcefd534ed978cdeb8326f08030c96e28b7a81ffcbc98a857c84d14be1',
     bytes: 88_249_960
   },
-  patches: 850,
+  patches: 800,
   cell: PATCH,
-  outlineError: 16,
   toOnnx: async (weights) => (await import('./dinoGraph')).dinoDepthGraph(weights)
 }
 
@@ -56,7 +53,6 @@ export const DEPTH_MODELS: readonly DepthModel[] = [
     },
     patches: 1000,
     cell: 1,
-    outlineError: 4,
     toOnnx: async (weights) => weights
   },
   DINO

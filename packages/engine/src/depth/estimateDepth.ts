@@ -15,9 +15,7 @@ import {
   type WeightsOptions
 } from './weights'
 
-/** A picture's depth, with the small copy of the picture that it lies on. */
 export interface DepthSurvey {
-  picture: RgbPixels
   /** Its edges are the picture's own: for cutting things out. */
   outlined: Plane
   grown: DepthMap
@@ -25,12 +23,12 @@ export interface DepthSurvey {
 
 /** The map's side, against the network's input. */
 const MAP_SCALE = 1.5
-const CACHED_MAPS = 32
+const CACHED_MAPS = 16
 
 let preparation: Promise<DepthReadiness> | undefined
 let running:
   { worker: WorkerCalls<DepthCalls>; model: DepthModel; weights: WeightsFile } | undefined
-const recentMaps = new Map<string, Promise<DepthMap>>()
+const recentMaps = new Map<string, Promise<DepthSurvey>>()
 
 async function prepare(options: WeightsOptions): Promise<DepthReadiness> {
   turnTelemetryOff()
@@ -49,25 +47,23 @@ export function prepareDepth(options: WeightsOptions = {}): Promise<DepthReadine
   return (preparation ??= prepare(options))
 }
 
-export async function surveyDepth(source: Sharp): Promise<DepthSurvey> {
+/** Remembers nothing of the picture. */
+export async function measureDepth(source: Sharp): Promise<DepthSurvey> {
   const readiness = await prepareDepth()
   if (!readiness.ready) throw new UserFacingError('model_unavailable', readiness.reason)
   const { worker, model, weights } = running!
   const size = networkSize(await uprightSize(source), model.patches)
-  const [width, height] = [size.width * MAP_SCALE, size.height * MAP_SCALE]
-  const fine = await readPixels(source.clone().resize(width, height, { fit: 'fill' }))
-  const coarse = await readPixels(toSharp(fine).resize({ ...size, fit: 'fill' }))
-  return { picture: fine, ...(await worker.call('estimate', weights, { coarse, fine })) }
+  const scaled = (picture: Sharp, scale: number): Promise<RgbPixels> =>
+    readPixels(picture.resize(size.width * scale, size.height * scale, { fit: 'fill' }))
+  const fine = await scaled(source.clone(), MAP_SCALE)
+  const [input, coarse] = await Promise.all([scaled(toSharp(fine), 1), scaled(toSharp(fine), 0.5)])
+  return worker.call('estimate', weights, input, { coarse, fine })
 }
 
-/** Shots and retakes of one photo share one map, so callers must not change it. */
-export async function estimateDepth(picture: string | Buffer): Promise<DepthMap> {
+/** Shots and retakes of one photo share one survey, so callers must not change it. */
+export async function surveyDepth(picture: string | Buffer): Promise<DepthSurvey> {
   const key = await contentHash(picture)
-  const map =
-    recentMaps.get(key) ??
-    openPicture(picture)
-      .then(surveyDepth)
-      .then(({ grown }) => grown)
+  const map = recentMaps.get(key) ?? openPicture(picture).then(measureDepth)
   recentMaps.delete(key)
   recentMaps.set(key, map)
   if (recentMaps.size > CACHED_MAPS) recentMaps.delete(recentMaps.keys().next().value!)
@@ -77,4 +73,8 @@ export async function estimateDepth(picture: string | Buffer): Promise<DepthMap>
     recentMaps.delete(key)
     throw error
   }
+}
+
+export async function estimateDepth(picture: string | Buffer): Promise<DepthMap> {
+  return (await surveyDepth(picture)).grown
 }

@@ -3,13 +3,14 @@ import type { Plane, RgbPixels } from '../planes/pixels'
 import type { DepthMap } from './depthMap'
 import { snapToEdges } from './snapToEdges'
 
-/** The picture as the network saw it, and larger, at the size of the map. */
+/** The picture at two sizes: about half of what the network saw, and that of the map. */
 export interface Guides {
   coarse: RgbPixels
   fine: RgbPixels
 }
 
 const GROWTH = 3
+const SLOPE_SPAN = 2
 
 /** The 1st percentile becomes 0 and the 99th 255. */
 export function stretchRange({ width, height, data }: Plane<Float32Array>): Plane<Float32Array> {
@@ -21,16 +22,17 @@ export function stretchRange({ width, height, data }: Plane<Float32Array>): Plan
 }
 
 /** A value on the slope between two surfaces belongs to neither, so level ground counts more. */
-function trustInLevelGround({ width, height, data }: Plane, span: number): Float32Array {
+function trustInLevelGround({ width, height, data }: Plane): Float32Array {
   const trust = new Float32Array(data.length)
   for (let y = 0; y < height; y++) {
-    const above = Math.max(y - span, 0) * width
-    const below = Math.min(y + span, height - 1) * width
+    const above = Math.max(y - SLOPE_SPAN, 0) * width
+    const below = Math.min(y + SLOPE_SPAN, height - 1) * width
     for (let x = 0; x < width; x++) {
       const row = y * width
-      const across = data[row + Math.min(x + span, width - 1)]! - data[row + Math.max(x - span, 0)]!
+      const across =
+        data[row + Math.min(x + SLOPE_SPAN, width - 1)]! - data[row + Math.max(x - SLOPE_SPAN, 0)]!
       const down = data[below + x]! - data[above + x]!
-      trust[row + x] = 1 / (1 + (across * across + down * down) / 100)
+      trust[row + x] = 1 / (1 + (across * across + down * down) / 160)
     }
   }
   return trust
@@ -42,36 +44,52 @@ function smoothWithinSurfaces({ width, height, data }: Plane): Plane {
     { length: 256 },
     (_, step) => 0.88 * Math.exp(-((step / 14) ** 2))
   )
-  const smooth = Float32Array.from(data)
-  const pull = (at: number, from: number): void => {
-    smooth[at]! += (smooth[from]! - smooth[at]!) * carry[Math.abs(data[at]! - data[from]!)]!
+  const smooth = new Float32Array(data)
+  const sweep = (first: number, count: number, direction: number, behind: number): void => {
+    for (let at = first, end = first + count * direction; at !== end; at += direction) {
+      const from = at - behind * direction
+      smooth[at]! += (smooth[from]! - smooth[at]!) * carry[Math.abs(data[at]! - data[from]!)]!
+    }
   }
   for (let row = 0; row < data.length; row += width) {
-    for (let at = row + 1; at < row + width; at++) pull(at, at - 1)
-    for (let at = row + width - 2; at >= row; at--) pull(at, at + 1)
+    sweep(row + 1, width - 1, 1, 1)
+    sweep(row + width - 2, width - 1, -1, 1)
   }
-  for (let at = width; at < data.length; at++) pull(at, at - width)
-  for (let at = data.length - width - 1; at >= 0; at--) pull(at, at + width)
+  sweep(width, data.length - width, 1, width)
+  sweep(data.length - width - 1, data.length - width, -1, width)
   return toBytes({ width, height, data: smooth })
 }
 
-/** Turns a network's blurred map into one whose outlines are the picture's. */
-export function refineDepth(raw: Plane<Float32Array>, guides: Guides, outlineError: number): Plane {
-  const blurred = toBytes(resamplePlane(stretchRange(raw), guides.coarse))
-  const coarse = snapToEdges(blurred, guides.coarse, {
-    radius: outlineError,
-    votes: 56,
-    colourTolerance: 20,
+/** A map with one value for each patch has its outlines up to a patch away from the picture's. */
+function findOutlines(patches: Plane<Float32Array>, picture: RgbPixels): Plane {
+  const blurred = toBytes(resamplePlane(patches, picture))
+  return snapToEdges(blurred, picture, {
+    radius: Math.round((1.25 * picture.width) / patches.width),
+    votes: 48,
+    colourTolerance: 18,
     leastStep: 24,
-    trust: trustInLevelGround(blurred, Math.ceil(outlineError / 6))
+    trust: trustInLevelGround(blurred)
   })
-  const fine = snapToEdges(toBytes(resamplePlane(coarse, guides.fine)), guides.fine, {
-    radius: 5,
-    votes: 28,
-    colourTolerance: 60,
+}
+
+/** Turns a network's blurred map into one whose outlines are the picture's. */
+export function refineDepth(raw: Plane<Float32Array>, { coarse, fine }: Guides): Plane {
+  const stretched = stretchRange(raw)
+  const rough = raw.width < coarse.width ? findOutlines(stretched, coarse) : stretched
+  const enlarged = toBytes(resamplePlane(rough, fine))
+  const snapped = snapToEdges(enlarged, fine, {
+    radius: 6,
+    votes: 24,
+    colourTolerance: 30,
+    leastStep: 30
+  })
+  const tidied = snapToEdges(snapped, fine, {
+    radius: 2,
+    votes: 11,
+    colourTolerance: 120,
     leastStep: 20
   })
-  return smoothWithinSurfaces(fine)
+  return smoothWithinSurfaces(tidied)
 }
 
 /** Near things take a little of what is behind them, so that it is background that stretches. */
