@@ -22,6 +22,8 @@ export interface Work {
   shotPlan: Shot[] | null
   inputs: SourceFile[]
   seed: number
+  /** 0, or a number unique to a retake: a generative shot redone unchanged must still differ. */
+  take?: number
   /** Lasts as long as the job. Finished shots are kept here, and a second run reuses them. */
   folder: string
   /** The caller makes and removes it. */

@@ -1,5 +1,5 @@
-import { open, type FileHandle } from 'node:fs/promises'
-import { box, childBoxes, placeBox, words, type BoxPlace } from './quickTime'
+import { open } from 'node:fs/promises'
+import { box, childBoxes, findBox, readRange, words } from '../video/quickTime'
 
 const IDENTIFIER_KEY = 'com.apple.quicktime.content.identifier'
 const STILL_TIME_KEY = 'com.apple.quicktime.still-image-time'
@@ -73,18 +73,6 @@ function stillTimeTrack(
       information
     )
   )
-}
-
-async function readRange(file: FileHandle, start: number, end: number): Promise<Buffer> {
-  return (await file.read(Buffer.alloc(end - start), 0, end - start, start)).buffer
-}
-
-async function findBox(file: FileHandle, type: string): Promise<BoxPlace> {
-  for (let at = 0; ;) {
-    const place = placeBox(await readRange(file, at, at + 16), at)
-    if (place.type === type) return place
-    at = place.end
-  }
 }
 
 /**

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { writeFile } from 'node:fs/promises'
-import { DEFAULT_FPS } from '@photovideo/domain'
 import { fileArg, runFfmpeg } from '../ffmpeg/runFfmpeg'
+import { keepPictureArgs } from '../join/addSoundtrack'
 import { makerNoteExif, oneEntryDirectory } from '../picture/exif'
 import { replaceJpegMetadata } from '../picture/jpegSegments'
 import { shrinkToFit } from '../preview'
 import { openFrame } from '../video/decodeFrames'
-import { NO_METADATA_ARGS, finalVideoArgs } from '../video/finalEncoding'
-import { probeVideo, type VideoProbe } from '../video/probeVideo'
-import { normaliseVideoFilter, videoInputArgs } from '../video/videoInput'
+import { NO_METADATA_ARGS } from '../video/finalEncoding'
+import { probeVideo } from '../video/probeVideo'
+import { videoInputArgs } from '../video/videoInput'
 import { pairMovie } from './livePhotoMovie'
 
 const CONTENT_IDENTIFIER_TAG = 0x0011
@@ -20,12 +20,6 @@ function appleMakerNote(identifier: string): Buffer {
   const valueAt = 32
   const directory = oneEntryDirectory(CONTENT_IDENTIFIER_TAG, ASCII, value.length, valueAt)
   return Buffer.concat([header, directory, value])
-}
-
-function pictureArgs(probe: VideoProbe): string[] {
-  if (probe.codec === 'h264') return ['-c:v', 'copy']
-  const shape = { size: shrinkToFit(probe, Infinity), fps: DEFAULT_FPS }
-  return ['-vf', normaliseVideoFilter(probe, shape), ...finalVideoArgs(shape)]
 }
 
 /** A JPEG of the middle frame and a movie of the whole video, which Photos takes as one item. */
@@ -43,7 +37,7 @@ export async function makeLivePhoto(options: {
   await runFfmpeg(
     [
       ...[...videoInputArgs(videoPath), '-map', '0:V:0', '-map', '0:a:0?', '-c:a', 'copy'],
-      ...[...pictureArgs(probe), ...NO_METADATA_ARGS],
+      ...[...keepPictureArgs(probe, ['h264', 'hevc']), ...NO_METADATA_ARGS],
       ...['-movflags', '-faststart', '-f', 'mov', fileArg(moviePath)]
     ],
     { signal }

@@ -3,24 +3,24 @@ import { blameFile, unusableInput } from '../faults'
 import { fileArg, runFfmpeg } from '../ffmpeg/runFfmpeg'
 import { pictureFormat, readHead } from '../picture/pictureFormat'
 import { writeVideoPreview } from '../preview'
-import { NO_METADATA_ARGS } from '../video/finalEncoding'
+import { MP4_VIDEO_CODECS, NO_METADATA_ARGS } from '../video/finalEncoding'
 import {
   READ_TIME_LIMIT_MS,
+  isCutShort,
   probeDeclaredSeconds,
   probeVideo,
   type VideoProbe
 } from '../video/probeVideo'
 import { videoInputArgs } from '../video/videoInput'
+import { endMovieAt } from '../video/endMovieAt'
 import { checkFileSize, type AcceptedFile, type Upload } from './upload'
 
 const CUT_SHORT = 'The video is damaged or cut short.'
 const PLAYLIST = /^\W*(#EXTM3U|ffconcat|\[playlist\])|<MPD/i
 /** What the MP4 and Matroska readers log, and then survive, on reaching a premature end. */
-export const ENDED_EARLY = /partial file|ended prematurely|Truncating packet|Packet corrupt/i
+const ENDED_EARLY = /partial file|ended prematurely|Truncating packet|Packet corrupt/i
 const MAX_FRAME_PIXELS = 8192 * 4352
 
-/** Picture codecs that an MP4 can hold as they are. */
-export const MP4_VIDEO_CODECS = ['h264', 'hevc', 'av1', 'vp9']
 const MP4_AUDIO_CODECS = ['aac', 'mp3', 'alac', 'ac3', 'eac3', 'opus']
 
 async function whyUnreadable(path: string): Promise<string> {
@@ -36,11 +36,6 @@ function checkLength(seconds: number): void {
   throw unusableInput(
     `The video is ${Number(seconds.toFixed(2))} s long; the limit is ${LIMITS.videoSeconds} s.`
   )
-}
-
-/** Whether a file's frames end well before its header says that they do. */
-export function isCutShort({ frames, durationSec, declaredSec }: VideoProbe): boolean {
-  return frames === 0 || durationSec <= 0 || declaredSec - durationSec > 0.5
 }
 
 function containerFor({ codec, audio, container }: VideoProbe): { name: string; mime: string } {
@@ -72,6 +67,7 @@ async function store(upload: Upload): Promise<AcceptedFile> {
     { signal, timeLimitMs: READ_TIME_LIMIT_MS }
   )
   if (ENDED_EARLY.test(log)) throw unusableInput(CUT_SHORT)
+  if (probe.container === 'mov') await endMovieAt(destination, probe.durationSec)
   await writeVideoPreview(destination, previewPath, { probe, signal })
   const { width, height, durationSec } = probe
   return { mime: container.mime, width, height, durationSec }

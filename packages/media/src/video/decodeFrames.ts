@@ -8,6 +8,8 @@ import { VIDEO_TO_RGB, normaliseVideoFilter, videoInputArgs, type VideoShape } f
 export interface DecodeOptions extends VideoShape, ToolOptions {
   pixelFormat?: PixelFormat
   startSec?: number
+  /** Fails on damage that a player would paint over. */
+  strict?: boolean
   /** Saves reading the file twice. */
   probe?: VideoProbe
 }
@@ -45,6 +47,7 @@ export async function* decodeFrames(path: string, options: DecodeOptions): Async
   const { size, pixelFormat = 'yuv420p', startSec, frames, signal } = options
   const filter = normaliseVideoFilter(options.probe ?? (await probeVideo(path, signal)), options)
   const args = [
+    ...(options.strict ? ['-xerror'] : []),
     ...(startSec ? ['-ss', startSec.toFixed(6)] : []),
     ...videoInputArgs(path),
     ...['-map', '0:V:0', '-vf', pixelFormat === 'rgb24' ? `${filter},${VIDEO_TO_RGB}` : filter],

@@ -32,3 +32,6 @@ export function finalVideoArgs(options: { fps: number; keyframes?: readonly numb
     ...FINAL_CONTAINER_ARGS
   ]
 }
+
+/** Picture codecs that an MP4 can hold as they are. */
+export const MP4_VIDEO_CODECS = ['h264', 'hevc', 'av1', 'vp9']

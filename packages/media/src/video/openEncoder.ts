@@ -2,7 +2,7 @@ import type { Size } from '@photovideo/domain'
 import { fileArg } from '../ffmpeg/runFfmpeg'
 import { startTool } from '../ffmpeg/startTool'
 import { finalVideoArgs } from './finalEncoding'
-import { RGB_TO_VIDEO, TAG_BT709 } from './videoInput'
+import { EXACT_SCALING, RGB_TO_VIDEO, TAG_BT709 } from './videoInput'
 
 /** `yuv420p` is planar, BT.709 and limited range; `rgb24` is sRGB. */
 export type PixelFormat = 'yuv420p' | 'rgb24'
@@ -14,8 +14,8 @@ export interface EncoderOptions {
   fps: number
   keyframes?: readonly number[]
   pixelFormat?: PixelFormat
-  /** A last filter chain for the frames, and the rate that comes out of it. */
-  finish?: { filter: string; fps: number }
+  /** Scales the frames to this size on the way. */
+  outputSize?: Size
   signal?: AbortSignal
 }
 
@@ -33,11 +33,11 @@ export function frameBytes({ width, height }: Size, pixelFormat: PixelFormat): n
 
 /** Streams raw frames into the final encoding. */
 export function openEncoder(options: EncoderOptions): Encoder {
-  const { outputPath, size, fps, keyframes, pixelFormat = 'yuv420p', finish, signal } = options
+  const { outputPath, size, fps, keyframes, pixelFormat = 'yuv420p', outputSize, signal } = options
   const filters = [
     ...(pixelFormat === 'rgb24' ? [RGB_TO_VIDEO] : []),
     TAG_BT709,
-    ...(finish ? [finish.filter] : []),
+    ...(outputSize ? [`scale=${outputSize.width}:${outputSize.height}:${EXACT_SCALING}`] : []),
     'setsar=1'
   ]
   const ffmpeg = startTool(
@@ -45,7 +45,7 @@ export function openEncoder(options: EncoderOptions): Encoder {
     [
       ...['-y', '-f', 'rawvideo', '-pix_fmt', pixelFormat, '-framerate', String(fps)],
       ...['-video_size', `${size.width}x${size.height}`, '-i', 'pipe:0', '-vf', filters.join(',')],
-      ...finalVideoArgs({ fps: finish?.fps ?? fps, keyframes }),
+      ...finalVideoArgs({ fps, keyframes }),
       fileArg(outputPath)
     ],
     { signal }
@@ -54,7 +54,7 @@ export function openEncoder(options: EncoderOptions): Encoder {
   return {
     async write(frame) {
       const failed = await new Promise((resolve) => ffmpeg.stdin.write(frame, resolve))
-      // The pipe breaks when ffmpeg has ended: either it failed, or it has all that it needs.
+      // The pipe breaks when ffmpeg has failed, and its own report says why.
       if (failed) await ffmpeg.done
     },
     async finish() {

@@ -166,3 +166,8 @@ export async function probeSoundSeconds(path: string, signal?: AbortSignal): Pro
     .filter((packet) => packet.stream_index === index)
     .reduce((sum, packet) => sum + Number(packet.duration_time ?? 0), 0)
 }
+
+/** Whether a file's frames end well before its header says that they do. */
+export function isCutShort({ frames, durationSec, declaredSec }: VideoProbe): boolean {
+  return frames === 0 || durationSec <= 0 || declaredSec - durationSec > 0.5
+}

@@ -1,3 +1,5 @@
+import type { FileHandle } from 'node:fs/promises'
+
 export interface BoxPlace {
   type: string
   start: number
@@ -21,7 +23,7 @@ export function box(type: Part, ...parts: Part[]): Buffer {
 }
 
 /** Where the box at `start` ends, given its first 16 bytes. */
-export function placeBox(header: Buffer, start: number): BoxPlace {
+function placeBox(header: Buffer, start: number): BoxPlace {
   const short = header.readUInt32BE(0)
   const size = short === 1 ? Number(header.readBigUInt64BE(HEADER_BYTES)) : short
   if (size < HEADER_BYTES) throw new Error('A QuickTime box is shorter than its header.')
@@ -37,4 +39,16 @@ export function childBoxes(parent: Buffer): { type: string; bytes: Buffer }[] {
     at = end
   }
   return children
+}
+
+export async function readRange(file: FileHandle, start: number, end: number): Promise<Buffer> {
+  return (await file.read(Buffer.alloc(end - start), 0, end - start, start)).buffer
+}
+
+export async function findBox(file: FileHandle, type: string): Promise<BoxPlace> {
+  for (let at = 0; ;) {
+    const place = placeBox(await readRange(file, at, at + 16), at)
+    if (place.type === type) return place
+    at = place.end
+  }
 }

@@ -1,0 +1,45 @@
+import { openPicture, probeVideo, writePreview, writeVideoPreview } from '@photovideo/media'
+import { readResult } from './limited/modelCalls'
+import type { MadeFile } from './modes/recipe'
+import { badResult, type Production } from './production'
+import type { FinishedFile } from './work'
+
+async function checkPicture(path: string, thumbnailPath: string): Promise<FinishedFile> {
+  const picture = await openPicture(path)
+  const { width, height } = await picture.metadata()
+  await writePreview(picture, thumbnailPath)
+  const still = { durationSec: null, fps: null, hasAudio: false }
+  return { kind: 'image', path, thumbnailPath, width, height, ...still }
+}
+
+async function checkVideo(
+  { work, signal }: Production,
+  { path, seconds }: MadeFile,
+  thumbnailPath: string
+): Promise<FinishedFile> {
+  const probe = await probeVideo(path, signal)
+  const { width, height, durationSec, hasAudio } = probe
+  if (!(Math.abs(durationSec - seconds!) <= 1 / probe.fps)) {
+    throw badResult(`${durationSec.toFixed(2)} s of video instead of ${seconds!.toFixed(2)} s`)
+  }
+  if (work.withAudio && !hasAudio) throw badResult('a video with no sound')
+  await writeVideoPreview(path, thumbnailPath, { probe, signal })
+  const fps = Math.round(probe.fps)
+  return { kind: 'video', path, thumbnailPath, width, height, durationSec, fps, hasAudio }
+}
+
+/** Nothing is charged for until it has been read back and found to be what was ordered. */
+export async function checkResult(production: Production, made: MadeFile): Promise<FinishedFile> {
+  const thumbnailPath = made.path.replace(/\.\w+$/, '-thumbnail.jpg')
+  const file = await readResult(production, () =>
+    made.seconds === null
+      ? checkPicture(made.path, thumbnailPath)
+      : checkVideo(production, made, thumbnailPath)
+  )
+  const { width, height } = production.size
+  const keepsItsPicture = production.work.mode === 'audio'
+  if (!keepsItsPicture && (file.width !== width || file.height !== height)) {
+    throw badResult(`a picture of ${file.width}×${file.height} instead of ${width}×${height}`)
+  }
+  return file
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto'
+import { existsSync } from 'node:fs'
+import { mkdir, rename } from 'node:fs/promises'
+import { dirname, extname, join } from 'node:path'
+import type { Work } from './work'
+
+/** Files that are being written. It lies beside the finished ones, so that a rename is atomic. */
+export function partsFolder({ folder }: Work): string {
+  return join(folder, 'parts')
+}
+
+/** What calls to a model have cost so far: it lasts through a restart, but not past the job. */
+export function callsFolder({ folder }: Work): string {
+  return join(folder, 'calls')
+}
+
+export function scratchPath({ scratchFolder }: Work, extension: string): string {
+  return join(scratchFolder, randomUUID() + extension)
+}
+
+/** The file is at `path` only once it is whole. */
+export async function writeWhole(
+  work: Work,
+  path: string,
+  write: (partPath: string) => Promise<unknown>
+): Promise<void> {
+  const part = join(partsFolder(work), randomUUID() + extname(path))
+  await Promise.all([part, path].map((each) => mkdir(dirname(each), { recursive: true })))
+  await write(part)
+  await rename(part, path)
+}
+
+/** Makes a file, unless an earlier run of the job has. */
+export async function makeOnce(
+  work: Work,
+  path: string,
+  make: (partPath: string) => Promise<unknown>
+): Promise<string> {
+  if (!existsSync(path)) await writeWhole(work, path, make)
+  return path
+}

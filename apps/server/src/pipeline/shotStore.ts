@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs'
+import { link, mkdir } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
+import { LIMITS } from '@photovideo/domain'
+
+export function shotPath(folder: string, index: number): string {
+  return join(folder, 'shots', `shot-${index}.mp4`)
+}
+
+/** The first frames of this shot, mixed with the last frame of the one before. */
+export function joinWindowPath(folder: string, index: number): string {
+  return join(folder, 'shots', `join-${index}.mp4`)
+}
+
+/**
+ * Gives a retry or a retake the footage that it need not make again. Hard links cost no space, and
+ * let either job be deleted without harming the other.
+ */
+export async function inheritShots(
+  fromFolder: string,
+  toFolder: string,
+  exceptIndexes: readonly number[]
+): Promise<void> {
+  const inherit = async (pathIn: typeof shotPath, index: number): Promise<void> => {
+    const [from, to] = [pathIn(fromFolder, index), pathIn(toFolder, index)]
+    if (!existsSync(from) || existsSync(to)) return
+    await mkdir(dirname(to), { recursive: true })
+    await link(from, to)
+  }
+  for (let index = 0; index < LIMITS.maxShots; index++) {
+    if (exceptIndexes.includes(index)) continue
+    await inherit(shotPath, index)
+    if (!exceptIndexes.includes(index - 1)) await inherit(joinWindowPath, index)
+  }
+}
