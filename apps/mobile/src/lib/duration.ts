@@ -6,3 +6,9 @@ export function formatDuration(totalSeconds: number): string {
   if (minutes >= 60) return `${Math.floor(minutes / 60)} h ${minutes % 60} min`
   return seconds % 60 === 0 ? `${minutes} min` : `${minutes} min ${seconds % 60} s`
 }
+
+/** A playing position, such as "0:05". */
+export function formatClock(totalSeconds: number): string {
+  const seconds = Math.floor(totalSeconds)
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+}

@@ -1,7 +1,8 @@
 import { getRandomValues } from 'expo-crypto'
 
-/** Not `randomUUID`, which browsers withhold from a page served over plain HTTP on a LAN. */
+/** A UUID. Not `randomUUID`, which browsers withhold from a page served over plain HTTP on a LAN. */
 export function newId(): string {
   const bytes = getRandomValues(new Uint8Array(16))
-  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('')
+  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('')
+  return hex.replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-')
 }

@@ -3,7 +3,7 @@ import { Image } from 'expo-image'
 import { dismissAlerts } from './alerts'
 import { confirmAction, showError } from './dialogs'
 import { deleteDownloads } from './gallery'
-import { clearCachedData, deleteAllData, deleteJob } from './jobActions'
+import { cancelJob, clearCachedData, deleteAllData, deleteJob } from './jobActions'
 import { changeSaves } from './localSaves'
 
 /** The image cache cannot drop single entries, so it all goes; what remains is fetched again. */
@@ -51,7 +51,7 @@ export async function confirmDeleteJob(job: Job): Promise<boolean> {
   )
   if (!confirmed) return false
   return attempt("Couldn't delete", async () => {
-    await deleteJob(job.id)
+    await (isUnfinished(job.status) ? cancelJob : deleteJob)(job.id)
     await changeSaves((saves) => saves.filter(({ jobId }) => jobId !== job.id))
     await clearMediaCaches()
   })

@@ -8,22 +8,12 @@ import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { formatCredits } from '@/lib/credits'
-import { confirmAction, showError } from '@/services/dialogs'
+import { confirmDeleteJob } from '@/services/deleting'
 import { passiveFeedQuery } from '@/services/feed'
-import { deleteJob, retryJob } from '@/services/jobActions'
+import { retryJob } from '@/services/jobActions'
 import { openComposer } from '@/services/openComposer'
 import { showChargeError } from '@/services/storeGate'
 import { JobSummary } from './JobSummary'
-
-async function askToDelete(job: Job): Promise<void> {
-  const confirmed = await confirmAction({
-    title: 'Delete this job?',
-    message: 'Its prompt and inputs are removed from the server.',
-    confirmLabel: 'Delete',
-    danger: true
-  })
-  if (confirmed) await deleteJob(job.id).catch((error) => showError("It wasn't deleted", error))
-}
 
 export function FailedCard({ job }: { job: Job }): ReactElement {
   const retry = useMutation({
@@ -46,7 +36,7 @@ export function FailedCard({ job }: { job: Job }): ReactElement {
             color="muted"
             label="Delete job"
             className="-mr-2.5 -mt-2.5 self-start"
-            onPress={() => void askToDelete(job)}
+            onPress={() => void confirmDeleteJob(job)}
           />
         }
       />

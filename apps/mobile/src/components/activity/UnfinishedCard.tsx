@@ -8,23 +8,10 @@ import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Text } from '@/components/ui/Text'
 import { useOnline } from '@/hooks/useOnline'
 import { useStore } from '@/hooks/useStore'
-import { formatCredits } from '@/lib/credits'
-import { confirmAction, showError } from '@/services/dialogs'
-import { cancelJob } from '@/services/jobActions'
+import { confirmDeleteJob } from '@/services/deleting'
 import { uploadProgress } from '@/services/uploads'
 import { JobSummary } from './JobSummary'
 import { JobThumbnail } from './JobThumbnail'
-
-async function askToCancel(job: Job): Promise<void> {
-  const confirmed = await confirmAction({
-    title: 'Cancel this job?',
-    message: `It is deleted, and you get ${formatCredits(job.cost)} back.`,
-    confirmLabel: 'Cancel job',
-    cancelLabel: 'Keep going',
-    danger: true
-  })
-  if (confirmed) await cancelJob(job.id).catch((error) => showError("It wasn't cancelled", error))
-}
 
 function uploadedShare({ inputs }: Job): number {
   const total = inputs.reduce((sum, input) => sum + input.bytes, 0)
@@ -62,7 +49,7 @@ export function UnfinishedCard({ job }: { job: Job }): ReactElement {
             color="muted"
             label="Cancel job"
             className="-mr-2.5 -mt-2.5 self-start"
-            onPress={() => void askToCancel(job)}
+            onPress={() => void confirmDeleteJob(job)}
           />
         }
       />

@@ -21,16 +21,14 @@ export function ShotsField({ mode }: { mode: Mode }): ReactElement | null {
   const photo = useMemo(() => planned && { ...planned, uri: uri ?? '' }, [planned, uri])
   const setShots = useCallback((next: ShotDraft) => changeDraft(mode, { shots: next }), [mode])
   const setSeconds = useCallback((seconds: number) => changeDraft(mode, { seconds }), [mode])
+  const handlers = useMemo(
+    () => ({
+      onChange: (changed: ShotDraft) => changeDraft(mode, { shots: changed }),
+      onSecondsChange: (seconds: number) => changeDraft(mode, { seconds })
+    }),
+    [mode]
+  )
 
   if (!model) return null
-  return (
-    <ShotPlanner
-      order={order}
-      model={model}
-      photo={photo}
-      draft={shots}
-      onChange={setShots}
-      onSecondsChange={setSeconds}
-    />
-  )
+  return <ShotPlanner order={order} model={model} photo={photo} draft={shots} {...handlers} />
 }
