@@ -1,3 +1,4 @@
+import type { Region } from './api/analysis'
 import type { Framing, Shot } from './api/job'
 import type { Size } from './sizes'
 import type { Move, Pace } from './vocabulary'
@@ -114,11 +115,14 @@ export function cameraPath(move: Move, pace: Pace, framing: Framing, stage: Stag
   const zoom = Math.max(framing.zoom, 2 * reachX * widest.width, 2 * reachY * widest.height)
   const width = widest.width / zoom
   const height = widest.height / zoom
-  const x = clampCentre(framing.x, reachX * width)
-  const y = clampCentre(framing.y, reachY * height)
+  // Each end is fitted alone, so a push in can close on a subject near the photo's edge.
   const viewAt = (mark: Required<Mark>): CameraView => ({
-    x: x + mark.travelX * width,
-    y: y + mark.travelY * height,
+    x:
+      clampCentre(framing.x, reachOf(mark, mark.travelX, mark.shiftX) * width) +
+      mark.travelX * width,
+    y:
+      clampCentre(framing.y, reachOf(mark, mark.travelY, mark.shiftY) * height) +
+      mark.travelY * height,
     width: width * (1 + mark.widen),
     height: height * (1 + mark.widen),
     shiftX: mark.shiftX,
@@ -143,18 +147,40 @@ export function planCameraPaths(
   return paths
 }
 
+/** From 0 to 1, starting and ending at rest. */
+export function ease(progress: number): number {
+  'worklet'
+  return (1 - Math.cos(Math.PI * Math.min(Math.max(progress, 0), 1))) / 2
+}
+
 /** The eased view at `progress`, from 0 (a shot's first frame) to 1 (its last). */
 export function viewAlong({ from, to }: CameraPath, progress: number): CameraView {
   'worklet'
-  const eased = (1 - Math.cos(Math.PI * Math.min(Math.max(progress, 0), 1))) / 2
-  const between = (key: keyof CameraView): number => from[key] + (to[key] - from[key]) * eased
+  const eased = ease(progress)
+  const between = (start: number, end: number): number => start + (end - start) * eased
+  const width = between(from.width, to.width)
+  // Weighted by width, every depth's edges move in straight lines, and so stay on the photo.
+  const parallax = (key: 'shiftX' | 'shiftY' | 'dolly'): number =>
+    between(from[key] * from.width, to[key] * to.width) / width
   return {
-    x: between('x'),
-    y: between('y'),
-    width: between('width'),
-    height: between('height'),
-    shiftX: between('shiftX'),
-    shiftY: between('shiftY'),
-    dolly: between('dolly')
+    x: between(from.x, to.x),
+    y: between(from.y, to.y),
+    width,
+    height: between(from.height, to.height),
+    shiftX: parallax('shiftX'),
+    shiftY: parallax('shiftY'),
+    dolly: parallax('dolly')
+  }
+}
+
+/** The part of the photo that fills the output, if all of it lay at this nearness. */
+export function regionSeen(view: CameraView, nearness = PIVOT_NEARNESS): Region {
+  const k = nearness - PIVOT_NEARNESS
+  const half = (1 - view.dolly * k) / 2
+  return {
+    left: view.x + view.width * (view.shiftX * k - half),
+    right: view.x + view.width * (view.shiftX * k + half),
+    top: view.y + view.height * (view.shiftY * k - half),
+    bottom: view.y + view.height * (view.shiftY * k + half)
   }
 }

@@ -1,4 +1,3 @@
-import type { Shot } from '../api/job'
 import type { Move, Pace } from '../vocabulary'
 import {
   ATMOSPHERE_PHRASES,
@@ -83,34 +82,6 @@ export function readDirection(prompt: string): Direction {
     pace: askedFor(findPaces(prompt))[0] ?? 'normal',
     look: askedLooks(prompt)[0],
     atmosphere: askedFor(findAtmospheres(prompt))[0]
-  }
-}
-
-const CHANGE = /\b(?:starts?|begins?|turns?|becomes?|suddenly|now)\b[^.,;\n]{0,20}$/i
-
-/** A shot's own words come first; then the film's, if it asks for one thing throughout. */
-function inherit<Name extends string>(
-  find: (text: string) => Mention<Name>[],
-  choose: (text: string) => Name[],
-  orderPrompt: string,
-  shotPrompt: string
-): Name | undefined {
-  if (find(shotPrompt).length > 0) return choose(shotPrompt)[0]
-  const changes = find(orderPrompt).some(({ start }) => CHANGE.test(orderPrompt.slice(0, start)))
-  const names = choose(orderPrompt)
-  return names.length === 1 && !changes ? names[0] : undefined
-}
-
-export function shotDirection(orderPrompt: string, shot: Shot): Direction & { move: Move } {
-  const read = <Name extends string>(
-    find: (text: string) => Mention<Name>[],
-    choose = (text: string): Name[] => askedFor(find(text))
-  ): Name | undefined => inherit(find, choose, orderPrompt, shot.prompt)
-  return {
-    move: shot.move,
-    pace: read(findPaces) ?? 'normal',
-    look: read(findLooks, askedLooks),
-    atmosphere: read(findAtmospheres)
   }
 }
 

@@ -8,11 +8,11 @@ import {
   findMoves,
   mentionFinder,
   readDirection,
-  shotDirection,
   type Direction
 } from './direction'
 import { ACTION_PHRASES } from './directionWords'
 import { ATMOSPHERES, LOOKS } from './looks'
+import { shotDirection } from './shotDirection'
 import type { Understanding } from './understand'
 
 const PACE_LABELS: Record<Pace, string | undefined> = {

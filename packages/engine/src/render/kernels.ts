@@ -1,0 +1,76 @@
+/** A place in the shared heap. */
+export type Address = number
+
+type ReliefArgs = [first: Address, stride: number, width: number, height: number]
+type GridArgs = [columns: number, rows: number]
+type WarpArgs = [source: Address, stride: number, target: Address, xs: Address, ys: Address]
+type Line = [start: number, step: number]
+
+/** What `assembly/index.ts` exports; each is described there. */
+export interface Kernels {
+  skirtRelief(
+    from: Address,
+    to: Address,
+    spare: Address,
+    stride: number,
+    height: number,
+    dropX: number,
+    dropY: number
+  ): void
+  blurRelief(relief: Address, spare: Address, stride: number, height: number): void
+  setSight(...lines: [...Line, ...Line, ...Line, ...Line]): void
+  solveNearness(...args: [...ReliefArgs, nodes: Address, ...GridArgs]): void
+  readRelief(...args: [...ReliefArgs, nodes: Address, ...GridArgs]): void
+  placeNodes(
+    nearness: Address,
+    to: Address,
+    ...rest: [
+      ...GridArgs,
+      vertical: boolean,
+      scale: number,
+      offset: number,
+      low: number,
+      high: number
+    ]
+  ): void
+  warpLuma(...args: [...WarpArgs, ...GridArgs]): void
+  warpChroma(...args: [...WarpArgs, ...GridArgs, halved: boolean]): void
+  blend(
+    plane: Address,
+    other: Address,
+    colour: number,
+    mask: Address,
+    gain: number,
+    ...rest: [...GridArgs, chroma: boolean]
+  ): void
+  rgbToPlate(
+    rgb: Address,
+    width: number,
+    height: number,
+    matrix: Address,
+    luma: Address,
+    lumaStride: number,
+    chroma: Address,
+    chromaStride: number,
+    halved: boolean
+  ): void
+  developPlane(
+    luma: Address,
+    chroma: Address,
+    stride: number,
+    to: Address,
+    width: number,
+    height: number,
+    plane: number,
+    ...row: readonly [ofY: number, ofU: number, ofV: number, middle: number]
+  ): void
+}
+
+/** The kernels and the memory that they work in, as one thread sees them. */
+export interface Easel {
+  kernels: Kernels
+  buffer: ArrayBufferLike
+}
+
+export const HEAP_PAGE_BYTES = 65_536
+export const MOST_HEAP_PAGES = 65_536
