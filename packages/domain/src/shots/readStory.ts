@@ -94,6 +94,21 @@ function takeEdgeStyle(passages: Passage[]): string[] {
   return [...style, tidy(clauses.slice(kept).join(','))]
 }
 
+/** One shot has one move and one size, so "zoom in, pan left and zoom out" is three. */
+function splitAtCamera(passage: Passage): Passage[] {
+  const [first = '', ...clauses] = passage.words.split(/(?=,| and )/)
+  const parts = [{ ...passage, words: first }]
+  for (const clause of clauses) {
+    const last = parts.at(-1)!
+    const differs = (read: (words: string) => string | undefined): boolean =>
+      Boolean(read(clause) && read(last.words) && read(clause) !== read(last.words))
+    if (differs((words) => readDirection(words).move) || differs(readSize)) {
+      parts.push({ opening: 'sequel', words: tidy(clause.replace(/^ and /, '')) })
+    } else last.words += clause
+  }
+  return parts.map((part) => ({ ...part, words: tidy(part.words) }))
+}
+
 function toBeat(passage: Passage): Beat {
   const { words, seconds } = takeLength(passage.words)
   return {
@@ -106,9 +121,10 @@ function toBeat(passage: Passage): Beat {
 }
 
 export function readStory(prompt: string): Story {
-  const all = splitPrompt(prompt)
-  const firstListed = all.findIndex(({ opening }) => opening === 'listed')
+  const written = splitPrompt(prompt)
+  const firstListed = written.findIndex(({ opening }) => opening === 'listed')
   const listed = firstListed >= 0
+  const all = listed ? written : written.flatMap(splitAtCamera)
   const style: string[] = []
   const passages: Passage[] = []
   for (const [at, passage] of all.entries()) {

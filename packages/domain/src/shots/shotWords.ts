@@ -101,7 +101,7 @@ const MANNER_WORDS = new Set(
   `a an the and with in on of at to as it its is be very all make keep use using please camera shot
   shots scene scenes between each every everything style styled look looks feel feeling mood moody
   vibe vibes tone tones colour colours color colors palette grade grading light lighting lit glow
-  shadows contrast cinematic film filmic movie grain grainy lens anamorphic bokeh shallow depth field
+  shadows contrast cinematic film filmic movie grain grainy lens anamorphic bokeh shallow depth
   focus hd uhd 4k 8k 35mm hdr high quality detailed highly ultra realistic photorealistic natural soft
   smooth steady gentle subtle dramatic epic anime cartoon watercolour watercolor pastel aesthetic
   documentary commercial atmosphere atmospheric motion movement pace transition transitions dissolve
@@ -109,8 +109,15 @@ const MANNER_WORDS = new Set(
   ${NUMBER_WORDS.join(' ')} 2 3 4 5 6`.split(/\s+/)
 )
 
+const MANNER_PHRASES =
+  /\bdepth of field\b|\bfine details?\b|\b(?!an? |the )[a-z]+ (?:mood|lighting|style|tones|palette|vibes?|aesthetic)\b/g
+
 export function namesNothing(words: string): boolean {
-  const tokens = words.toLowerCase().match(/[^\s\p{P}]+/gu) ?? []
+  const tokens =
+    words
+      .toLowerCase()
+      .replace(MANNER_PHRASES, ' ')
+      .match(/[^\s\p{P}]+/gu) ?? []
   return tokens.every((token) => MANNER_WORDS.has(token))
 }
 

@@ -78,6 +78,13 @@ export function tidy(words: string): string {
     .replace(/(?<![\s,:;–—，、-])[\s,:;–—，、-]+$/, '')
 }
 
+/** Inside the quotation, or at its end where the sentence around it carries on. */
+function isWithin(quote: Break, { start, end, opening }: Break, text: string): boolean {
+  const carriesOn = opening === 'sentence' && /\p{Ll}/u.test(text.charAt(end))
+  return start > quote.start && (start < quote.end || (start === quote.end && carriesOn))
+}
+
+const END: Break = { start: 0, end: 0, opening: 'sentence' }
 const STRENGTH: Passage['opening'][] = ['sentence', 'line', 'sequel', 'listed']
 
 /** Cuts only between words, and never inside quotation marks. */
@@ -90,7 +97,7 @@ export function splitPrompt(text: string): Passage[] {
     ...breaksAt(text, SEQUEL, 'sequel'),
     ...breaksAt(text, SENTENCE_END, 'sentence')
   ]
-    .filter(({ start }) => !quotes.some((quote) => start > quote.start && start < quote.end))
+    .filter((at) => !quotes.some((quote) => isWithin(quote, at, text)))
     .sort((a, b) => a.start - b.start)
 
   const passages: Passage[] = []
@@ -112,5 +119,3 @@ export function splitPrompt(text: string): Passage[] {
   if (last && next.join) last.words = tidy(text.slice(text.lastIndexOf(last.words)))
   return passages
 }
-
-const END: Break = { start: 0, end: 0, opening: 'sentence' }

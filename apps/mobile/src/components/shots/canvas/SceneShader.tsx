@@ -52,10 +52,11 @@ half4 main(float2 point) {
   // Past its width the frame repeats, which makes a strip of film.
   float2 uv = fract(point / frame) - 0.5;
   float4 seen = photo.eval(project(uv, firstSurface(uv)));
-  float4 onWhite = float4(seen.rgb + 1.0 - seen.a, 1.0);
-  float3 graded = saturate(float3(dot(red, onWhite), dot(green, onWhite), dot(blue, onWhite)));
+  float3 onWhite = seen.rgb + 1.0 - seen.a;
   float corner = pow(2.0 * dot(uv, uv), 1.5) * abs(vignette);
-  return half4(half3(mix(graded, float3(vignette < 0.0 ? 1.0 : 0.0), corner)), 1.0) * weight;
+  float4 shaded = float4(mix(onWhite, float3(vignette < 0.0 ? 1.0 : 0.0), corner), 1.0);
+  float3 graded = saturate(float3(dot(red, shaded), dot(green, shaded), dot(blue, shaded)));
+  return half4(half3(graded), 1.0) * weight;
 }`
 
 let scene: SkRuntimeEffect | null = null
