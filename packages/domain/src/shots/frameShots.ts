@@ -2,16 +2,17 @@ import type { Region, SuggestedFraming } from '../api/analysis'
 import type { Aim, Framing, Shot } from '../api/job'
 import { widestView, type Stage } from '../camera'
 import { MAX_ZOOM } from './checkShotPlan'
-import { filmGrammar, withAims, type ShotSize } from './grammar'
+import { filmGrammar, SHOT_SIZES, withAims, type ShotSize } from './grammar'
 
 const ALWAYS_ALLOWED_ZOOM = 1.5
 /** Closer than this, a view of one photo loses its context however sharp it is. */
 const CLOSEST_AUTOMATIC_ZOOM = 3
-/** Room for a move's travel, in views, between what must be seen and the view's edge. */
-const TRAVEL_ROOM = 0.08
+/** The share of a view that stays in sight as the camera travels. */
+const USABLE = 0.84
 /** Two views that share more than this look like the same shot. */
 const MOST_SHARED = 0.62
 
+type Point = Pick<Framing, 'x' | 'y'>
 type Sizes = Pick<Stage, 'photo' | 'output'>
 
 /** The closest framing whose every output pixel still has a pixel of the photo behind it. */
@@ -62,27 +63,43 @@ export function framingLikeness(a: Framing, b: Framing, sizes: Sizes): number {
   return shared / (area(first) + area(second) - shared)
 }
 
-/** Each face; with none, the top of the subject, where an animal's head or a tower's tip is. */
+/** The closest zoom at which a region fits the view with room to move. */
+function zoomToHold(keep: Region, { photo, output }: Sizes): number {
+  const widest = widestView(photo, output)
+  return (
+    USABLE *
+    Math.min(widest.width / (keep.right - keep.left), widest.height / (keep.bottom - keep.top))
+  )
+}
+
+/** Each head, with whatever of the subject sits just on top of it: hair, ears, leaves. */
 function headsOf(suggestions: readonly SuggestedFraming[]): Region[] {
-  const faces = suggestions.filter(({ kind }) => kind === 'face').map(({ keep }) => keep)
-  const subject = suggestions.find(({ kind }) => kind === 'subject')?.keep
-  if (faces.length > 0 || !subject) return faces
-  const inset = (subject.right - subject.left) / 4
-  const bottom = subject.top + (subject.bottom - subject.top) / 4
-  return [{ left: subject.left + inset, right: subject.right - inset, top: subject.top, bottom }]
+  const crown = suggestions.find(({ kind }) => kind === 'subject')?.keep.top ?? 1
+  return suggestions
+    .filter(({ kind }) => kind === 'face')
+    .map(({ keep }) => {
+      const wearsIt = crown < keep.top && keep.top - crown < (keep.bottom - keep.top) * 0.6
+      return wearsIt ? { ...keep, top: crown } : keep
+    })
+}
+
+/** The eyes, nose and mouth. */
+function featuresOf({ left, top, right, bottom }: Region): Region {
+  const [side, height] = [(right - left) * 0.2, bottom - top]
+  return {
+    left: left + side,
+    right: right - side,
+    top: top + height * 0.12,
+    bottom: bottom - height * 0.22
+  }
 }
 
 /** Moves, and widens if it must, just enough to see all of `keep`; its top when it cannot. */
 function bringIntoView(framing: Framing, keep: Region, sizes: Sizes): Framing {
   const widest = widestView(sizes.photo, sizes.output)
-  const usable = 1 - 2 * TRAVEL_ROOM
-  const fitting = Math.min(
-    (usable * widest.width) / (keep.right - keep.left),
-    (usable * widest.height) / (keep.bottom - keep.top)
-  )
-  const zoom = Math.max(1, Math.min(framing.zoom, fitting))
-  const reachX = (usable * widest.width) / zoom / 2
-  const reachY = (usable * widest.height) / zoom / 2
+  const zoom = Math.max(1, Math.min(framing.zoom, zoomToHold(keep, sizes)))
+  const reachX = (USABLE * widest.width) / zoom / 2
+  const reachY = (USABLE * widest.height) / zoom / 2
   const x =
     keep.right - keep.left > 2 * reachX
       ? (keep.left + keep.right) / 2
@@ -96,12 +113,16 @@ function spareHeads(framing: Framing, heads: readonly Region[], sizes: Sizes): F
   return heads.reduceRight((spared, head) => {
     const view = framedRegion(spared, sizes)
     const touches = view.left < head.right && view.right > head.left && view.bottom > head.top
-    return touches ? bringIntoView(spared, head, sizes) : spared
+    if (!touches) return spared
+    // A small head alone on the bottom edge looks as severed as a body without one.
+    const height = head.bottom - head.top
+    const shoulders = Math.min(head.bottom + 2 * height, head.top + (view.bottom - view.top) / 2, 1)
+    return bringIntoView(spared, { ...head, bottom: Math.max(head.bottom, shoulders) }, sizes)
   }, framing)
 }
 
 /** Where to look when the photo has not been read: a little above the middle. */
-const PLAIN_SUBJECT: Framing = { x: 0.5, y: 0.44, zoom: 1.4 }
+const PLAIN_SUBJECT: Point = { x: 0.5, y: 0.4 }
 const THIRDS = [
   { x: 0.3, y: 0.35 },
   { x: 0.7, y: 0.35 },
@@ -109,40 +130,64 @@ const THIRDS = [
   { x: 0.3, y: 0.7 }
 ]
 
+/** In views: the subject in the middle, then toward either side, then low in the frame. */
+const OFFSETS = [
+  [0, 0],
+  [-0.25, 0],
+  [0.25, 0],
+  [0, -0.25]
+] as const
+
 /** Every view worth trying for each size, best first. */
 function candidatesFor(
   suggestions: readonly SuggestedFraming[],
   sizes: Sizes
 ): Record<ShotSize, Framing[]> {
   const closest = Math.min(CLOSEST_AUTOMATIC_ZOOM, sharpestZoom(sizes))
-  const heads = headsOf(suggestions)
+  const closeZoom = Math.min(closest, 2.2)
+  const mediumZoom = closest > 1.9 ? 1.55 : Math.min(closest, 1.5)
+  const widest = widestView(sizes.photo, sizes.output)
   const ofKind = (wanted: SuggestedFraming['kind']): SuggestedFraming[] =>
     suggestions.filter(({ kind }) => kind === wanted)
-  const view = ({ x, y }: Pick<Framing, 'x' | 'y'>, zoom: number, keep?: Region): Framing => {
-    const fitted = fitFraming({ x, y, zoom }, sizes, closest)
-    return spareHeads(keep ? bringIntoView(fitted, keep, sizes) : fitted, heads, sizes)
-  }
   const [found] = ofKind('subject')
   const subject = found ?? PLAIN_SUBJECT
-  const mediumZoom = Math.min(Math.max(subject.zoom, 1.45), 1.8, 1 + (closest - 1) * 0.75)
-  const closeZoom = Math.min(closest, 2.2)
-  const details = ofKind('detail').map((spot) => view(spot, Math.max(spot.zoom, 2), spot.keep))
-  const around = (zoom: number): Framing[] => THIRDS.map((point) => view(point, zoom))
+
+  // Where a whole head would keep the camera back, closer shots look at its features.
+  const heads = headsOf(suggestions)
+  const headsWithin = (zoom: number): Region[] =>
+    heads.map((head) => (zoomToHold(head, sizes) < zoom ? featuresOf(head) : head))
+  const view = ({ x, y }: Point, zoom: number, guarded: Region[], keep?: Region): Framing => {
+    const fitted = fitFraming({ x, y, zoom }, sizes, closest)
+    return spareHeads(keep ? bringIntoView(fitted, keep, sizes) : fitted, guarded, sizes)
+  }
+  /** Views of the subject, with its top in sight. */
+  const compositions = (zoom: number, guarded: Region[]): Framing[] => {
+    const whole = found && zoomToHold(found.keep, sizes) >= zoom ? found.keep : undefined
+    const y = Math.min(subject.y, (found?.keep.top ?? 1) + (USABLE * widest.height) / zoom / 2)
+    return OFFSETS.map(([right, down]) => {
+      const x = subject.x + (right * widest.width) / zoom
+      return view({ x, y: y + (down * widest.height) / zoom }, zoom, guarded, whole ?? guarded[0])
+    })
+  }
+
+  const nearHeads = headsWithin(1.3)
+  const faces = ofKind('face').map((face) => view(face, Math.max(face.zoom, closeZoom), nearHeads))
+  const tip = found ? [{ x: found.x, y: found.keep.top }] : []
+  const details = [...ofKind('detail'), ...ofKind('face'), ...tip, ...THIRDS].map((spot) =>
+    view(spot, closest, headsWithin(closeZoom))
+  )
   return {
-    wide: [view(subject, 1, found?.keep), view(subject, 1.25), ...around(1.25)],
-    medium: [view(subject, mediumZoom), ...around(mediumZoom)],
-    close: [
-      ...ofKind('face').map((face) => view(face, Math.max(face.zoom, closeZoom), face.keep)),
-      view(subject, Math.max(subject.zoom, closeZoom)),
-      ...details,
-      ...around(closeZoom)
-    ],
-    detail: [...details, ...around(closeZoom)]
+    wide: [compositions(1, heads)[0]!, ...compositions(1.25, heads)],
+    medium: compositions(mediumZoom, nearHeads),
+    close: [...faces, ...compositions(closeZoom, nearHeads), ...details],
+    detail: details
   }
 }
 
 /** The first choice goes to the aims that plans use most. */
-const CHOOSING_ORDER: ShotSize[] = ['wide', 'close', 'medium', 'detail']
+function choosingOrder(take: number): ShotSize[] {
+  return take === 0 ? ['wide', 'close', 'medium', 'detail'] : ['wide', 'detail', 'close', 'medium']
+}
 
 /**
  * The framing for an aim. It depends on the photo alone, never on the rest of the plan, so that
@@ -155,16 +200,17 @@ export function automaticFramings(
   const candidates = candidatesFor(suggestions, sizes)
   const chosen: Framing[] = []
   const chooseNext = (): void => {
-    const options = candidates[CHOOSING_ORDER[chosen.length % CHOOSING_ORDER.length]!]
+    const order = choosingOrder(Math.floor(chosen.length / SHOT_SIZES.length))
+    const options = candidates[order[chosen.length % order.length]!]
     const likeness = options.map((option) =>
       Math.max(MOST_SHARED, ...chosen.map((other) => framingLikeness(option, other, sizes)))
     )
-    // The first take of a size is what its name promises, even where another view is alike.
-    const promised = chosen.length < CHOOSING_ORDER.indexOf('detail')
+    // The first wide shot and close-up are what their names promise, however alike they look.
+    const promised = chosen.length < choosingOrder(0).indexOf('medium')
     chosen.push(options[promised ? 0 : likeness.indexOf(Math.min(...likeness))]!)
   }
   return ({ size, take }) => {
-    const place = take * CHOOSING_ORDER.length + CHOOSING_ORDER.indexOf(size)
+    const place = take * SHOT_SIZES.length + choosingOrder(take).indexOf(size)
     while (chosen.length <= place) chooseNext()
     return chosen[place]!
   }

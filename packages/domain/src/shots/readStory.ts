@@ -1,4 +1,4 @@
-import { readDirection, withoutDirection } from '../prompts/direction'
+import { askedFor, findMoves, readDirection, withoutDirection } from '../prompts/direction'
 import type { Join, Move } from '../vocabulary'
 import type { ShotSize } from './grammar'
 import {
@@ -43,12 +43,16 @@ export function joinWords(...passages: string[]): string {
     )
 }
 
+function readMove(words: string): Move | undefined {
+  return askedFor(findMoves(words))[0]
+}
+
 function namesNoScene(words: string): boolean {
   return namesNothing(withoutSizeWords(withoutDirection(takeLength(words).words)))
 }
 
 function directsCamera(words: string): boolean {
-  return Boolean(readDirection(words).move ?? readSize(words))
+  return Boolean(readMove(words) ?? readSize(words))
 }
 
 function isStyle(words: string): boolean {
@@ -71,7 +75,7 @@ function isShared({ words, opening }: Passage, at: number, firstListed: number):
 function belongsTo(previous: Passage, { words, opening }: Passage, listed: boolean): boolean {
   if (listed) return opening !== 'listed'
   if (opening === 'sequel') return false
-  if (directsCamera(previous.words) && directsCamera(words)) return false
+  if (directsCamera(words) && directsCamera(previous.words)) return false
   return namesNoScene(words) || (namesNoScene(previous.words) && previous.opening !== 'sequel')
 }
 
@@ -100,9 +104,11 @@ function splitAtCamera(passage: Passage): Passage[] {
   const parts = [{ ...passage, words: first }]
   for (const clause of clauses) {
     const last = parts.at(-1)!
-    const differs = (read: (words: string) => string | undefined): boolean =>
-      Boolean(read(clause) && read(last.words) && read(clause) !== read(last.words))
-    if (differs((words) => readDirection(words).move) || differs(readSize)) {
+    const differs = (read: (words: string) => string | undefined): boolean => {
+      const asked = read(clause)
+      return asked !== undefined && (read(last.words) ?? asked) !== asked
+    }
+    if (differs(readMove) || differs(readSize)) {
       parts.push({ opening: 'sequel', words: tidy(clause.replace(/^ and /, '')) })
     } else last.words += clause
   }
@@ -114,13 +120,13 @@ function toBeat(passage: Passage): Beat {
   return {
     words: tidy(words),
     seconds,
-    move: readDirection(words).move,
+    move: readMove(words),
     size: readSize(words),
     join: passage.join ?? (asksToContinue(words) ? 'continue' : undefined)
   }
 }
 
-export function readStory(prompt: string): Story {
+function parseStory(prompt: string): Story {
   const written = splitPrompt(prompt)
   const firstListed = written.findIndex(({ opening }) => opening === 'listed')
   const listed = firstListed >= 0
@@ -137,11 +143,19 @@ export function readStory(prompt: string): Story {
   const asked = { listed, shots: readShotCount(prompt), join: readJoinThroughout(prompt) }
   if (passages.length < 2) {
     const words = prompt.trim()
-    const beat = { words, move: readDirection(words).move, size: readSize(words) }
+    const beat = { words, move: readMove(words), size: readSize(words) }
     return { ...asked, beats: [beat], style: '' }
   }
   if (!listed) style.push(...takeEdgeStyle(passages))
   return { ...asked, beats: passages.map(toBeat), style: joinWords(...style) }
+}
+
+// A keystroke asks about the same prompt for the order, the preview and each shot's look.
+let latest: { prompt: string; story: Story } | undefined
+
+export function readStory(prompt: string): Story {
+  if (latest?.prompt !== prompt) latest = { prompt, story: parseStory(prompt) }
+  return latest.story
 }
 
 /** The words whose look, weather and pace hold for any shot that names none of its own. */
