@@ -1,5 +1,6 @@
 import { enhancePrompt, planShots } from '@photovideo/domain'
 import pLimit from 'p-limit'
+import type { ChatWriter } from './openConfiguredProviders'
 import type { Provider } from './provider'
 import type { Studio } from './studio'
 
@@ -8,7 +9,7 @@ export interface StudioParts extends Pick<Studio, 'analysePhoto'> {
   providers: Provider[]
   holdsKey?: boolean
   /** A language model. The built-in writing answers whenever it fails. */
-  writer?: Partial<Pick<Studio, 'enhance' | 'planShots'>>
+  writer?: ChatWriter
 }
 
 /** Calls beyond the provider's concurrency wait their turn, and leave the line when aborted. */
@@ -43,13 +44,14 @@ export function assembleStudio(parts: StudioParts): Studio {
     models: () => offered().map(({ offer }) => offer.model),
     find: (modelId) => offered().find(({ offer }) => offer.model.id === modelId),
     holdsProviderKey: holdsKey,
+    writer,
     enhance: async (request) =>
-      (await writer?.enhance?.(request).catch(() => null)) ??
+      (await writer?.enhance(request).catch(() => null)) ??
       enhancePrompt(request.prompt, request.mode),
     planShots: async (request) => {
       // First, so that an impossible request is refused without asking anybody.
       const builtIn = planShots(request)
-      return (await writer?.planShots?.(request).catch(() => null)) ?? builtIn
+      return (await writer?.planShots(request).catch(() => null)) ?? builtIn
     },
     analysePhoto,
     close: async () => void (await Promise.all(providers.map((provider) => provider.close())))

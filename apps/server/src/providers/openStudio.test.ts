@@ -44,9 +44,10 @@ it('answers with its own writing when the language model fails', async () => {
   const down = () => Promise.reject(new Error('down'))
   const parts = { providers: [], analysePhoto: standIn.analysePhoto }
   const request = { prompt: 'cat on beach', mode: 'textToVideo', seconds: 6, shots: 3 } as const
-  const studio = assembleStudio({ ...parts, writer: { enhance: down, planShots: down } })
+  const writer = { model: 'chat', fault: () => undefined, enhance: down, planShots: down }
+  const studio = assembleStudio({ ...parts, writer })
   expect(await studio.enhance(request)).toMatch(/cat on beach.+/i)
   expect(await studio.planShots(request)).toHaveLength(3)
-  const working = assembleStudio({ ...parts, writer: { enhance: async () => 'theirs' } })
+  const working = assembleStudio({ ...parts, writer: { ...writer, enhance: async () => 'theirs' } })
   expect(await working.enhance(request)).toBe('theirs')
 })

@@ -22,6 +22,8 @@ const SAMPLE_RATE = 48_000
 /** Too short to hear, and long enough to turn a step in the wave into a slope. */
 const SEAM_FADE_SEC = 0.008
 const LONGEST_ECHO_SEC = 1.5
+/** Coded sound rings, or is padded with silence, this close to its end. */
+const CODED_EDGE_SEC = 0.05
 
 export const STANDARD_SOUND = `aformat=sample_fmts=fltp:sample_rates=${SAMPLE_RATE}:channel_layouts=stereo`
 
@@ -49,7 +51,7 @@ function decoded(input: number, { startSec = 0, tempo = 1 }: SoundPiece): string
 
 /** A wave meets its own mirror image at the same height and loudness. */
 function withEcho(source: string, seconds: number, echoSec: number, name: string): string {
-  const ownSec = seconds - echoSec
+  const ownSec = Math.max(seconds - echoSec - CODED_EDGE_SEC, SEAM_FADE_SEC)
   const mirrored = Math.min(ownSec, echoSec, LONGEST_ECHO_SEC)
   const tail = `atrim=start_sample=${samples(ownSec - mirrored)},areverse,asetpts=N/SR/TB`
   return [

@@ -189,6 +189,7 @@ describe('a model with limits', () => {
     await make({ mode: 'fusion', inputs })
     const sheets = requests[0]!.inputs
     expect(sheets.map(({ tag }) => tag)).toEqual(['subject', 'subject', 'background', 'style'])
+    expect(requests[0]!.prompt).toContain('Reference image 3 shows the background.')
     const shown = new Set<string>()
     for (const { path, tag } of sheets) {
       const pixels = await (await openPicture(path)).raw().toBuffer()

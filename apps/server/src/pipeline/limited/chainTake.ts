@@ -16,6 +16,7 @@ import { planClipLengths, type ClipLength } from './clipLengths'
 import { finishChain, type MadeClip } from './finishChain'
 import { callOnce, checkLength, readResult } from './modelCalls'
 import { modelCanvas } from './modelCanvas'
+import { withTags } from './packReferences'
 
 /** What is left of a take's progress is its encoding. */
 const MODEL_SHARE = 0.95
@@ -99,7 +100,14 @@ export async function chainTake(
       isLast,
       startFrame: thread?.frame ?? null
     })
-    const request = { prompt, shot, inputs, frames, size: chain.canvas.size, fps: clipFps }
+    const request = {
+      prompt: withTags(prompt, inputs),
+      shot,
+      inputs,
+      frames,
+      size: chain.canvas.size,
+      fps: clipFps
+    }
     const name = `${take.name}-clip-${index}`
     const path = await callOnce(chain, { ...request, name, onProgress }, '.mp4')
     const probe = await checkClip(chain, path, length)

@@ -9,9 +9,11 @@ import { badResult, type Production } from '../production'
 /** Models round a length to their own frames or seconds; a shortfall this small is held over. */
 const SHORTFALL_SEC = 0.15
 
-/** A retake must come out differently, and a restart the same, so the job's folder joins in. */
+/** Each call and each retake must come out differently, and a restarted one the same. */
 function seedFor({ work }: Production, name: string): number {
-  const digest = createHash('sha256').update(`${work.seed} ${work.folder} ${name}`).digest()
+  const digest = createHash('sha256')
+    .update(`${work.seed} ${work.take ?? 0} ${name}`)
+    .digest()
   return digest.readUInt32BE() >>> 2
 }
 

@@ -30,15 +30,21 @@ function chooseListed(wanted: Size, sizes: readonly Size[]): Size {
   return fitting.find((size) => pixels(windowIn(size, wanted)) >= pixels(wanted)) ?? fitting.at(-1)!
 }
 
+/** The size that keeps the most detail; of those, the smallest. */
 function chooseFree(wanted: Size, { maxPixels, sideMultiple }: ClipLimits): Size {
   const step = sideMultiple % 2 === 0 ? sideMultiple : sideMultiple * 2
-  const scale = Math.min(1, Math.sqrt(maxPixels / pixels(wanted)))
-  const sized = (round: (steps: number) => number): Size => ({
-    width: Math.max(1, round((wanted.width * scale) / step)) * step,
-    height: Math.max(1, round((wanted.height * scale) / step)) * step
-  })
-  const tries = [Math.ceil, Math.round].map(sized)
-  return tries.find((size) => pixels(size) <= maxPixels) ?? sized(Math.floor)
+  const detail = (size: Size): number => Math.min(pixels(windowIn(size, wanted)), pixels(wanted))
+  let best = { width: step, height: step }
+  for (let height = step; height < wanted.height + step; height += step) {
+    const steps = (height * wanted.width) / wanted.height / step
+    const most = Math.floor(maxPixels / height / step)
+    for (const across of [Math.floor(steps), Math.ceil(steps), Math.ceil(wanted.width / step)]) {
+      const size = { width: Math.max(1, Math.min(across, most)) * step, height }
+      if (pixels(size) > maxPixels) continue
+      if ((detail(size) - detail(best) || pixels(best) - pixels(size)) > 0) best = size
+    }
+  }
+  return best
 }
 
 export function modelCanvas(wanted: Size, limits: ClipLimits): ModelCanvas {

@@ -63,3 +63,12 @@ export function packReferences(work: Work, limit: number): Promise<SourceFile[]>
     }))
   )
 }
+
+/** No protocol has a field for a reference's tag, so the prompt says it. */
+export function withTags(prompt: string, inputs: readonly SourceFile[]): string {
+  const references = inputs.filter(({ role }) => role === 'reference')
+  const sentences = references.flatMap(({ tag }, at) =>
+    tag ? `Reference image ${at + 1} shows the ${tag}.` : []
+  )
+  return [prompt, ...sentences].join('\n')
+}
