@@ -9,7 +9,11 @@ const HANDSHAKE_MS = 2000
 const SAMPLING_SHARE = 0.95
 
 const eventSchema = z.object({ type: z.string(), data: z.record(z.string(), z.unknown()) })
-const progressSchema = z.object({ node: z.string(), value: z.number(), max: z.number().positive() })
+const stepSchema = z.object({
+  node: z.string(),
+  value: z.number().default(0),
+  max: z.number().positive().default(1)
+})
 
 /**
  * One prompt's socket. It only makes news come sooner: the queue and the history decide, so a
@@ -17,7 +21,7 @@ const progressSchema = z.object({ node: z.string(), value: z.number(), max: z.nu
  */
 export class LiveEvents {
   readonly #changes = new EventEmitter()
-  readonly #samplers: string[]
+  readonly #counted: string[]
   readonly #done = new Map<string, number>()
   #socket: WebSocket | undefined
   #hasNews = false
@@ -28,7 +32,9 @@ export class LiveEvents {
     graph: Graph,
     private readonly onProgress: (fraction: number) => void
   ) {
-    this.#samplers = Object.keys(graph).filter((id) => 'latent_image' in graph[id]!.inputs)
+    // Sampling takes nearly all of the time. A workflow that has none is counted node by node.
+    const samplers = Object.keys(graph).filter((id) => 'latent_image' in graph[id]!.inputs)
+    this.#counted = samplers.length > 0 ? samplers : Object.keys(graph)
   }
 
   /** Opens the socket unless it is open, and never rejects. */
@@ -70,15 +76,16 @@ export class LiveEvents {
       this.#hasNews = true
       this.#changes.emit('change')
     }
-    const step = event.type === 'progress' && progressSchema.safeParse(event.data).data
-    if (step && event.data.prompt_id === this.promptId) this.#advance(step)
+    const step = stepSchema.safeParse(event.data).data
+    const isStep = event.type === 'progress' || event.type === 'executing'
+    if (step && isStep && event.data.prompt_id === this.promptId) this.#advance(step)
   }
 
   /** Each node counts from zero, so a two-stage workflow's samplers share the bar. */
-  #advance({ node, value, max }: z.infer<typeof progressSchema>): void {
-    const counted = this.#samplers.length > 0 ? this.#samplers : [node]
+  #advance({ node, value, max }: z.infer<typeof stepSchema>): void {
+    for (const earlier of this.#done.keys()) this.#done.set(earlier, 1)
     this.#done.set(node, value / max)
-    const total = counted.reduce((sum, id) => sum + (this.#done.get(id) ?? 0), 0)
-    this.onProgress((SAMPLING_SHARE * total) / counted.length)
+    const total = this.#counted.reduce((sum, id) => sum + (this.#done.get(id) ?? 0), 0)
+    this.onProgress((SAMPLING_SHARE * total) / this.#counted.length)
   }
 }

@@ -58,7 +58,8 @@ function spell(place: Place): string {
 export function readDocument(path: string): SourceDocument {
   const lineCounter = new LineCounter()
   const options = { lineCounter, prettyErrors: false, merge: true }
-  const document = parseDocument(readText(path), options)
+  // Text copied from a web page has no-break spaces, which look right and are not YAML.
+  const document = parseDocument(readText(path).replaceAll('\u00a0', ' '), options)
   const at = (offset: number): string => `${path}:${lineCounter.linePos(offset).line}`
   const [fault] = document.errors
   if (fault) {

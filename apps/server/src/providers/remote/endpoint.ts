@@ -74,15 +74,13 @@ export class Endpoint {
     signal.throwIfAborted()
     const isJson = body !== undefined && !(body instanceof FormData)
     const attempt = new AbortController()
-    const stop = (): void => attempt.abort()
-    const timer = setTimeout(stop, timeoutMs)
-    signal.addEventListener('abort', stop)
+    const timer = setTimeout(() => attempt.abort(), timeoutMs)
     try {
       const response = await fetch(this.url + path, {
         method: method ?? (body ? 'POST' : 'GET'),
         headers: { ...this.headers(), ...(isJson && { 'content-type': 'application/json' }) },
         body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-        signal: attempt.signal
+        signal: AbortSignal.any([signal, attempt.signal])
       })
       if (!response.ok) throw await errorAnswer(response)
       return await read(response)
@@ -94,7 +92,6 @@ export class Endpoint {
       throw new CallFailed(null, { neverConnected: cause?.code === 'ECONNREFUSED' })
     } finally {
       clearTimeout(timer)
-      signal.removeEventListener('abort', stop)
     }
   }
 }
