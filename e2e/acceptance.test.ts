@@ -1,4 +1,4 @@
 import { describeAcceptanceChecks } from '../apps/mobile/test/support/acceptanceChecks'
-import { WEB_BUILD, useBrowser } from './testing/browser'
+import { WEB_BUILD, suiteBrowser } from './testing/browser'
 
-describeAcceptanceChecks({ launch: useBrowser(), webBuild: WEB_BUILD, hasPhotoPermission: false })
+describeAcceptanceChecks({ launch: suiteBrowser(), webBuild: WEB_BUILD, hasPhotoPermission: false })

@@ -1,13 +1,13 @@
 import { PRESETS } from '@photovideo/domain'
 import { expect, test } from 'vitest'
 import { accountOf, eventually } from '../apps/mobile/test/support/device'
-import { useFixtures } from '../apps/mobile/test/support/media'
-import { useServer } from '../apps/mobile/test/support/server'
-import { WEB_BUILD, useBrowser } from './testing/browser'
+import { suiteFixtures } from '../apps/mobile/test/support/media'
+import { suiteServer } from '../apps/mobile/test/support/server'
+import { WEB_BUILD, suiteBrowser } from './testing/browser'
 
-const launch = useBrowser()
-const fixtures = useFixtures()
-const realServer = useServer({ webBuild: WEB_BUILD, standIn: false })
+const launch = suiteBrowser()
+const fixtures = suiteFixtures()
+const realServer = suiteServer({ webBuild: WEB_BUILD, standIn: false })
 
 test('a new user picks a photo, generates in four taps, sees progress and plays the result', async () => {
   const server = await realServer()

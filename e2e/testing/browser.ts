@@ -8,7 +8,7 @@ import { drive, type BrowserDevice } from './drive'
 export { WEB_BUILD } from './chromium'
 
 /** One Chromium for the calling file. Each launch is a fresh install, on a phone-sized screen. */
-export function useBrowser() {
+export function suiteBrowser() {
   let starting: Promise<Browser> | undefined
   const uncaught: Error[] = []
 

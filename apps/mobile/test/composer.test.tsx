@@ -5,11 +5,11 @@ import { phone } from './fakes/phone'
 import { rendersDuring } from './jest/renders'
 import { interfere, launchPhone } from './launchPhone'
 import { accountOf, eventually } from './support/device'
-import { useFixtures } from './support/media'
-import { useServer } from './support/server'
+import { suiteFixtures } from './support/media'
+import { suiteServer } from './support/server'
 
-const fixtures = useFixtures()
-const standIn = useServer({ standIn: { stepMs: 10 } })
+const fixtures = suiteFixtures()
+const standIn = suiteServer({ standIn: { stepMs: 10 } })
 const PRESET = PRESETS.photoToVideo[0]!
 
 async function open(card: string) {

@@ -5,11 +5,11 @@ import { phone } from './fakes/phone'
 import { setConnected } from './fakes/radio'
 import { interfere, launchPhone } from './launchPhone'
 import { accountOf, eventually, type Device } from './support/device'
-import { useFixtures } from './support/media'
-import { useServer } from './support/server'
+import { suiteFixtures } from './support/media'
+import { suiteServer } from './support/server'
 
-const fixtures = useFixtures()
-const idleServer = useServer({ worker: false })
+const fixtures = suiteFixtures()
+const idleServer = suiteServer({ worker: false })
 
 async function openWithPhoto(photo = fixtures.picture()) {
   const server = await idleServer()

@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '@photovideo/client'
+import { ApiError, NetworkError } from '@/services/client'
 import { UserFacingError } from '@photovideo/domain'
 
 export function describeError(error: unknown): string {

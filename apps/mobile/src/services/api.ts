@@ -1,4 +1,4 @@
-import { connectApi } from '@photovideo/client'
+import { connectApi } from '@/services/client'
 import { installSchema, newInstallSchema, type Install } from '@photovideo/domain'
 import { Platform } from 'react-native'
 import { SERVER_URL } from '@/config/server'

@@ -1,4 +1,4 @@
-import { ApiError } from '@photovideo/client'
+import { ApiError } from '@/services/client'
 import { isUnfinished, type Feed, type Job } from '@photovideo/domain'
 import { queryOptions } from '@tanstack/react-query'
 import { EMPTY_FEED, applyPages, mergeJobs, type FeedState } from '@/lib/feedState'

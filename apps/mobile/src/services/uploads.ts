@@ -1,4 +1,4 @@
-import { uploadInput } from '@photovideo/client'
+import { uploadInput } from '@/services/client'
 import { MODE_DESCRIPTORS, type Job } from '@photovideo/domain'
 import { onlineManager } from '@tanstack/react-query'
 import { showDialog } from './dialogs'

@@ -1,7 +1,7 @@
 import { MODES, MODE_DESCRIPTORS, PRESETS } from '@photovideo/domain'
 import { accountOf, eventually, type Device, type Launch } from './device'
-import { probe, useFixtures } from './media'
-import { useServer } from './server'
+import { probe, suiteFixtures } from './media'
+import { suiteServer } from './server'
 
 const GENERATE = /^Generate/
 const LOCKED_4K = /^4K, locked/
@@ -15,10 +15,10 @@ interface Host {
 
 /** The twelve acceptance checks, written once for the phone and for the browser. */
 export function describeAcceptanceChecks({ launch, webBuild, hasPhotoPermission }: Host) {
-  const fixtures = useFixtures()
-  const idleServer = useServer({ webBuild, worker: false })
-  const failingServer = useServer({ webBuild, standIn: { forceFailure: true, stepMs: 50 } })
-  const realServer = useServer({ webBuild, standIn: false })
+  const fixtures = suiteFixtures()
+  const idleServer = suiteServer({ webBuild, worker: false })
+  const failingServer = suiteServer({ webBuild, standIn: { forceFailure: true, stepMs: 50 } })
+  const realServer = suiteServer({ webBuild, standIn: false })
 
   async function open(start: typeof idleServer) {
     const server = await start()

@@ -24,7 +24,7 @@ export function probe(source: string | Uint8Array, { countFrames = false } = {})
 }
 
 /** Makes test files in a folder that is removed after the calling file's tests. */
-export function useFixtures() {
+export function suiteFixtures() {
   let folder: string
   beforeAll(() => void (folder = mkdtempSync(join(tmpdir(), 'photovideo-fixtures-'))))
   afterAll(() => rmSync(folder, { recursive: true, force: true }))

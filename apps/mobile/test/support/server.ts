@@ -45,7 +45,7 @@ export async function startServer(options: ServerOptions) {
 }
 
 /** Starts a server when a test first asks for it, and stops it after the calling file's tests. */
-export function useServer(options: ServerOptions): () => Promise<TestServer> {
+export function suiteServer(options: ServerOptions): () => Promise<TestServer> {
   let starting: Promise<TestServer> | undefined
   afterAll(async () => (await starting)?.close())
   return () => (starting ??= startServer(options))

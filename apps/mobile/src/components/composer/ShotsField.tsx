@@ -1,5 +1,5 @@
 import type { Mode, ShotDraft } from '@photovideo/domain'
-import { useCallback, useMemo, type ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import { ShotPlanner } from '@/components/shots/ShotPlanner'
 import { useInputUri } from '@/hooks/useInputUri'
 import { useOrder } from '@/hooks/useOrder'
@@ -19,8 +19,6 @@ export function ShotsField({ mode }: { mode: Mode }): ReactElement | null {
   }))
   const uri = useInputUri(input)
   const photo = useMemo(() => planned && { ...planned, uri: uri ?? '' }, [planned, uri])
-  const setShots = useCallback((next: ShotDraft) => changeDraft(mode, { shots: next }), [mode])
-  const setSeconds = useCallback((seconds: number) => changeDraft(mode, { seconds }), [mode])
   const handlers = useMemo(
     () => ({
       onChange: (changed: ShotDraft) => changeDraft(mode, { shots: changed }),

@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
-import { useFixtures } from '../../../test/support/media'
+import { suiteFixtures } from '../../../test/support/media'
 import type { ByteSource, Patch } from '../bytes'
 import { jpegLocationPatches, movieLocationPatches, pngLocationPatches } from './locationPatches'
 import { readMovieSeconds } from './movieBoxes'
 
-const fixtures = useFixtures()
+const fixtures = suiteFixtures()
 
 const sourceOf = (bytes: Uint8Array): ByteSource => ({
   size: bytes.length,

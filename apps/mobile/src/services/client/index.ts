@@ -1,0 +1,3 @@
+export * from './connectApi'
+export * from './errors'
+export * from './uploadInput'
