@@ -1,7 +1,9 @@
 import type { Model } from '../api/model'
 import { BUILT_IN, type BuiltInId } from '../builtInModels'
 import type { Order } from '../order'
+import { understandRetouch } from './edits'
 import { understandCamera, understandCarryOn, understandPassage } from './understandCamera'
+import { understandPuppet } from './understandPuppet'
 
 /** What a built-in model makes of a prompt, shown before any charge. */
 export interface Understanding {
@@ -22,6 +24,8 @@ const READERS: Partial<Record<BuiltInId, (order: Order) => Understanding>> = {
   [BUILT_IN.quickSound]: (order) =>
     order.mode === 'transition' ? understandPassage(order, FLAT) : understandCamera(order, FLAT),
   [BUILT_IN.collage]: (order) => understandCamera(order),
+  [BUILT_IN.puppet]: understandPuppet,
+  [BUILT_IN.retouch]: understandRetouch,
   [BUILT_IN.carryOn]: understandCarryOn
 }
 

@@ -19,7 +19,7 @@ const CENTRED_YUV_TO_RGB: ColourMatrix = [
   [1 / LUMA_RANGE, 1 / TO_U, 0, 112 / LUMA_RANGE]
 ]
 
-function compose(outer: ColourMatrix, inner: ColourMatrix): ColourMatrix {
+export function compose(outer: ColourMatrix, inner: ColourMatrix): ColourMatrix {
   const row = ([a, b, c, offset]: ColourRow): ColourRow => {
     const column = (at: 0 | 1 | 2 | 3): number =>
       a * inner[0][at] + b * inner[1][at] + c * inner[2][at]

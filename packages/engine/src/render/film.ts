@@ -11,6 +11,7 @@ import {
 } from '@photovideo/domain'
 import { frameBytes, openEncoder, type Encoder } from '@photovideo/media'
 import { onVideo } from '../looks/videoColour'
+import { filterWeights } from './filterWeights'
 import type { Address } from './kernels'
 import {
   CELL,
@@ -41,10 +42,13 @@ export interface Script {
   brightness: number
   /** When the clip starts in its film. */
   startSec?: number
+  /** For a picture that changes: fills the frame's plate. See `framesAhead`. */
+  beforeFrame?(frame: number): Promise<void>
 }
 
 /** The share of a clip's progress that preparing its pictures stands for. */
 const PREPARATION = 0.1
+const FILTER_WEIGHTS = filterWeights()
 
 function gridOver(size: Size): Grid {
   const nodes = (length: number): number => Math.ceil(length / CELL) + 1
@@ -66,6 +70,7 @@ function allocateScratch(bench: Bench, { columns, rows }: Grid, takes: Take[]): 
     nodesX: mask(),
     nodesY: mask(),
     mask: mask(),
+    places: bench.allocate(columns * CELL * CELL * 8),
     reliefs: [relief(), relief()]
   }
 }
@@ -110,6 +115,11 @@ function recipesFor(
   }
 }
 
+/** How many frames are under way at once. */
+export function framesAhead(bench: Bench): number {
+  return bench.painters + 2
+}
+
 /** A few frames are painted ahead while one is written, and their memory goes round. */
 async function streamFrames(
   bench: Bench,
@@ -124,21 +134,31 @@ async function streamFrames(
     allocateScratch(bench, grid, takes)
   )
   const recipeAt = recipesFor(bench, grid, script, request)
+  const weights = bench.store(FILTER_WEIGHTS)
   const bytes = frameBytes(request.size, 'yuv420p')
+  const started: Promise<void>[] = []
   const paint = (frame: number, target: Address): { target: Address; done: Promise<void> } => {
-    const order = { ...recipeAt(frame), grid, target }
-    const done = bench.ask('paintFrame', (painter) => ({ ...order, scratch: scratches[painter]! }))
+    const order = { ...recipeAt(frame), grid, weights, target }
+    const done = Promise.resolve(script.beforeFrame?.(frame)).then(() =>
+      bench.ask('paintFrame', (painter) => ({ ...order, scratch: scratches[painter]! }))
+    )
+    started.push(done.catch(() => {}))
     return { target, done }
   }
-  const ahead = Math.min(request.frames, bench.painters + 2)
+  const ahead = Math.min(request.frames, framesAhead(bench))
   const queue = Array.from({ length: ahead }, (_, frame) => paint(frame, bench.allocate(bytes)))
-  for (let frame = 0; frame < request.frames; frame++) {
-    const { target, done } = queue.shift()!
-    await done
-    signal.throwIfAborted()
-    await encoder.write(bench.bytesAt(target, bytes))
-    if (frame + ahead < request.frames) queue.push(paint(frame + ahead, target))
-    onProgress(PREPARATION + ((1 - PREPARATION) * (frame + 1)) / request.frames)
+  try {
+    for (let frame = 0; frame < request.frames; frame++) {
+      const { target, done } = queue.shift()!
+      await done
+      signal.throwIfAborted()
+      await encoder.write(bench.bytesAt(target, bytes))
+      if (frame + ahead < request.frames) queue.push(paint(frame + ahead, target))
+      onProgress(PREPARATION + ((1 - PREPARATION) * (frame + 1)) / request.frames)
+    }
+  } finally {
+    // A frame that is still being drawn would write to memory that the next clip has been given.
+    await Promise.all(started)
   }
 }
 
