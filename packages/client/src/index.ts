@@ -1,0 +1,5 @@
+export * from './connectApi'
+export * from './errors'
+export type { InputAddress } from './jobs'
+export type { Connection, FetchInit } from './transport'
+export * from './uploadInput'
