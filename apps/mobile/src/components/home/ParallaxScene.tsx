@@ -84,7 +84,7 @@ export function ParallaxScene(): ReactElement {
   )
 
   return (
-    <View aria-hidden className="aspect-[5/2] overflow-hidden" style={{ backgroundColor: SKY }}>
+    <View aria-hidden className="aspect-[3/1] overflow-hidden" style={{ backgroundColor: SKY }}>
       <Layer camera={camera} nearness={0.05}>
         {STARS.map(([x, y]) => (
           <Circle key={x} cx={x} cy={y} r={1} fill="#bfe9ff" />
@@ -98,7 +98,7 @@ export function ParallaxScene(): ReactElement {
           d="M0 88l44-24 30 16 66-46 52 42 26-12 44 24 52-30 42 26 44-16v72H0z"
           fill="#38a5dc"
         />
-        <Path d="M140 34l-22 15.300 12-1.300 7 8 8-8 16 3z" fill="#d7f2ff" />
+        <Path d="M140 34l-22 15.3 12-1.3 7 8 8-8 16 3z" fill="#d7f2ff" />
       </Layer>
       <Layer camera={camera} nearness={0.45}>
         <Path d="M0 96l52-14 58 22 62-18 66 22 64-20 98 16v36H0z" fill="#1f76ab" />

@@ -17,7 +17,7 @@ interface SegmentedControlProps<Value> {
   label: string
   options: readonly Segment<Value>[]
   value: Value | undefined
-  onChange(value: Value): void
+  onChange(value: NoInfer<Value>): void
   /** The smaller, wrapping form used on a panel or in a sheet. */
   wrap?: boolean
   className?: string
