@@ -66,8 +66,8 @@ const MOVE_MARKS: Record<Move, [Mark, Mark]> = {
     { travelY: -0.05, shiftY: -0.035 },
     { travelY: 0.05, shiftY: 0.035 }
   ],
-  orbitLeft: [{ shiftX: 0.05 }, { shiftX: -0.05 }],
-  orbitRight: [{ shiftX: -0.05 }, { shiftX: 0.05 }],
+  orbitLeft: [{ shiftX: 0.045 }, { shiftX: -0.045 }],
+  orbitRight: [{ shiftX: -0.045 }, { shiftX: 0.045 }],
   dollyZoom: [{}, { widen: 0.1, dolly: 0.2 }]
 }
 

@@ -1,39 +1,56 @@
-import { CELL, between, edgeOfCell, lanesAcross, rowDown, storeBytes } from './cells'
+import { CELL, nearestWhole, storeBytes } from './cells'
 
-function shareAt(node: usize, gain: f32): i32 {
-  return min(<i32>(load<f32>(node) * gain * 32767), 32767)
+/** Shares are in 32768ths while they are blended across a cell, and in 256ths when they are used. */
+const WHOLE: f32 = 32767
+
+/** A mask's shares along one edge of a cell, for 8 luma samples or 4 chroma pairs. */
+function edge(node: usize, gain: v128, across: v128): v128 {
+  const whole = nearestWhole(f32x4.mul(v128.load64_zero(node), gain))
+  const shares = i16x8.narrow_i32x4_s(whole, whole)
+  const left = v128.shuffle<i16>(shares, shares, 0, 0, 0, 0, 0, 0, 0, 0)
+  const right = v128.shuffle<i16>(shares, shares, 1, 1, 1, 1, 1, 1, 1, 1)
+  return i16x8.add(left, i16x8.q15mulr_sat_s(i16x8.sub(right, left), across))
 }
 
 /**
  * Moves one plane of a canvas toward the same plane of `other`, by `gain` times a mask of nodes.
- * When `other` is 0 it moves toward `colour`, which holds two neighbouring samples.
+ * When `other` is 0 it moves toward `level`.
  */
 export function blend(
   plane: usize,
   other: usize,
-  colour: i32,
+  level: i32,
   mask: usize,
   gain: f32,
   columns: i32,
   rows: i32,
   chroma: bool
 ): void {
-  const across = lanesAcross(chroma)
-  const cellRows = chroma ? CELL / 2 : CELL
+  const across = chroma
+    ? i16x8(2048, 2048, 10240, 10240, 18432, 18432, 26624, 26624)
+    : i16x8(0, 4096, 8192, 12288, 16384, 20480, 24576, 28672)
+  const rowsShift = chroma ? 2 : 3
   const stride = columns * CELL
-  const plain = i16x8.extend_low_i8x16_u(i16x8.splat(<i16>colour))
+  const gains = f32x4.splat(gain * WHOLE)
+  const plain = i16x8.splat(<i16>level)
   for (let row = 0; row < rows - 1; row++) {
-    for (let column = 0; column < columns - 1; column++) {
+    let column = 0
+    do {
       const upper = mask + (row * columns + column) * 4
-      const lower = upper + columns * 4
-      const top = edgeOfCell(shareAt(upper, gain), shareAt(upper + 4, gain), across)
-      const bottom = edgeOfCell(shareAt(lower, gain), shareAt(lower + 4, gain), across)
-      let at = row * cellRows * stride + column * CELL
-      for (let line = 0; line < cellRows; line++, at += stride) {
-        const share = between(top, bottom, rowDown(line, chroma))
+      const top = edge(upper, gains, across)
+      const step = i16x8.shr_s(i16x8.sub(edge(upper + columns * 4, gains, across), top), rowsShift)
+      let share = i16x8.add(top, i16x8.splat(64))
+      let at = (row << rowsShift) * stride + column * CELL
+      const end = at + (stride << rowsShift)
+      do {
+        const from = v128.load8x8_u(plane + at)
         const toward = other ? v128.load8x8_u(other + at) : plain
-        storeBytes(plane + at, between(v128.load8x8_u(plane + at), toward, share))
-      }
-    }
+        const change = i16x8.mul(i16x8.sub(toward, from), i16x8.shr_u(share, 7))
+        const sum = i16x8.add(i16x8.add(i16x8.shl(from, 8), change), i16x8.splat(128))
+        storeBytes(plane + at, i16x8.shr_u(sum, 8))
+        share = i16x8.add(share, step)
+        at += stride
+      } while (at !== end)
+    } while (++column !== columns - 1)
   }
 }

@@ -91,6 +91,12 @@ function term(samples: v128, weight: v128): v128 {
   return i16x8.q15mulr_sat_s(i16x8.shl(i16x8.sub(samples, i16x8.splat(128)), 7), weight)
 }
 
+function chromaTerms(at: usize, uWeight: v128, vWeight: v128, offset: v128): v128 {
+  const pairs = v128.load(at)
+  const fromU = term(v128.and(pairs, i16x8.splat(255)), uWeight)
+  return i16x8.add(i16x8.add(fromU, term(i16x8.shr_u(pairs, 8), vWeight)), offset)
+}
+
 function lumaOfPairs(luma: usize, stride: i32): v128 {
   const means = i8x16.avgr_u(v128.load(luma), v128.load(luma + stride))
   return i16x8.shr_u(i16x8.extadd_pairwise_i8x16_u(means), 1)
@@ -117,29 +123,33 @@ export function developPlane(
   const uWeight = i16x8.splat(<i16>nearest<f32>(ofU * 8192))
   const vWeight = i16x8.splat(<i16>nearest<f32>(ofV * 8192))
   const offset = i16x8.splat(<i16>nearest<f32>(middle * 32 + 16))
-  const rowBytes = plane ? 2 * width : width
+  const unchanged = 0.001 > abs(middle - 128) + abs(ofY - 1) + abs(ofU) + abs(ofV)
   for (let y = 0; y < height; y++) {
-    const pairsRow = chroma + (plane ? y : y >> 1) * stride
-    const lumaRow = luma + (plane ? 2 * y : y) * stride
-    for (let x = 0; x < rowBytes; x += 16) {
-      const pairs = v128.load(pairsRow + x)
-      const fromU = term(v128.and(pairs, i16x8.splat(255)), uWeight)
-      const rest = i16x8.add(i16x8.add(fromU, term(i16x8.shr_u(pairs, 8), vWeight)), offset)
-      if (plane) {
-        const sum = i16x8.add(rest, term(lumaOfPairs(lumaRow + x, stride), yWeight))
-        storeBytes(to + y * width + (x >> 1), i16x8.shr_s(sum, 5))
-        continue
-      }
-      const left = i16x8.add(
-        term(v128.load8x8_u(lumaRow + x), yWeight),
-        v128.shuffle<i16>(rest, rest, 0, 0, 1, 1, 2, 2, 3, 3)
-      )
-      const right = i16x8.add(
-        term(v128.load8x8_u(lumaRow + x + 8), yWeight),
-        v128.shuffle<i16>(rest, rest, 4, 4, 5, 5, 6, 6, 7, 7)
-      )
-      const bytes = i8x16.narrow_i16x8_u(i16x8.shr_s(left, 5), i16x8.shr_s(right, 5))
-      v128.store(to + y * width + x, bytes)
+    const row = to + y * width
+    let x = 0
+    if (plane) {
+      do {
+        const fromLuma = term(lumaOfPairs(luma + 2 * (y * stride + x), stride), yWeight)
+        const fromChroma = chromaTerms(chroma + y * stride + 2 * x, uWeight, vWeight, offset)
+        storeBytes(row + x, i16x8.shr_s(i16x8.add(fromLuma, fromChroma), 5))
+        x += 8
+      } while (width > x)
+    } else if (unchanged) {
+      memory.copy(row, luma + y * stride, width)
+    } else {
+      do {
+        const rest = chromaTerms(chroma + (y >> 1) * stride + x, uWeight, vWeight, offset)
+        const left = i16x8.add(
+          term(v128.load8x8_u(luma + y * stride + x), yWeight),
+          v128.shuffle<i16>(rest, rest, 0, 0, 1, 1, 2, 2, 3, 3)
+        )
+        const right = i16x8.add(
+          term(v128.load8x8_u(luma + y * stride + x, 8), yWeight),
+          v128.shuffle<i16>(rest, rest, 4, 4, 5, 5, 6, 6, 7, 7)
+        )
+        v128.store(row + x, i8x16.narrow_i16x8_u(i16x8.shr_s(left, 5), i16x8.shr_s(right, 5)))
+        x += 16
+      } while (width > x)
     }
   }
 }

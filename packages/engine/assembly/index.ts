@@ -1,7 +1,9 @@
-// The renderer's inner loops, in AssemblyScript. `src/render/kernels.ts` compiles and types them.
+// The renderer's inner loops, in AssemblyScript. `src/render/kernels.ts` gives their types.
 // They own no memory: every address comes from the caller, so threads can share one heap.
+// Hot loops are `do ... while` or written out, since V8 lifts nothing out of a `for` loop.
 export { blend } from './blend'
 export { developPlane, rgbToPlate } from './colour'
 export { blurRelief, skirtRelief } from './relief'
+export { stackRows } from './sample'
 export { placeNodes, readRelief, setSight, solveNearness } from './solve'
-export { warpChroma, warpLuma } from './warp'
+export { warp } from './warp'

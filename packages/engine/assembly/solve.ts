@@ -1,3 +1,5 @@
+import { nearestWhole, plusTimes } from './cells'
+
 // Finds which point of the photo each node of the frame shows. Rows of nodes are a multiple of 4.
 
 /** The relief's value for the nearest surface. */
@@ -30,10 +32,6 @@ export function setSight(
   gapStepY = stepY1 - stepY0
 }
 
-function plusTimes(base: v128, count: v128, step: v128): v128 {
-  return f32x4.add(base, f32x4.mul(count, step))
-}
-
 function photoX(column: i32, nearness: v128): v128 {
   const columns = f32x4.add(f32x4.splat(<f32>column), f32x4(0, 1, 2, 3))
   const far = plusTimes(f32x4.splat(farX), columns, f32x4.splat(farStepX))
@@ -48,12 +46,6 @@ function photoY(row: i32, nearness: v128): v128 {
 function scaled(fractions: v128, scale: f32, offset: f32, low: f32, high: f32): v128 {
   const position = plusTimes(f32x4.splat(offset), fractions, f32x4.splat(scale))
   return f32x4.pmin(f32x4.pmax(position, f32x4.splat(low)), f32x4.splat(high))
-}
-
-/** Adding 1.5 × 2^23 leaves the nearest whole number in a float's low bits. */
-function nearestWhole(values: v128): v128 {
-  const magic = f32x4.splat(12582912)
-  return i32x4.sub(f32x4.add(values, magic), magic)
 }
 
 function pairsAt(base: usize, offsets: v128): v128 {
@@ -89,12 +81,14 @@ function stepRow(
   row: i32,
   trust: f32
 ): void {
-  for (let column = 0; column < columns; column += 4) {
+  let column = 0
+  do {
     const at = nodes + (row * columns + column) * 4
     const guess = v128.load(at)
     const found = reliefAt(relief, stride, width, height, photoX(column, guess), photoY(row, guess))
     v128.store(at, plusTimes(guess, f32x4.sub(found, guess), f32x4.splat(trust)))
-  }
+    column += 4
+  } while (column !== columns)
 }
 
 /**

@@ -5,8 +5,8 @@ import { readPixels, toSharp } from '../planes/pixels'
 import { film } from '../render/film'
 import { requiredInput } from '../render/inputs'
 import { smoothStep } from '../render/numbers'
-import { allocatePlate, borderFor } from '../render/plates'
-import { shapeRelief, storeRelief } from '../render/relief'
+import { borderFor, storePlate } from '../render/plates'
+import { storeRelief } from '../render/relief'
 import { meanLuma } from '../render/scene'
 import { readFinalMotion } from './finalMotion'
 import { onwardViews } from './onwardViews'
@@ -30,15 +30,18 @@ export async function makeCarryOn(request: ClipRequest, context: RenderContext):
       openFrame(path, end).then(readPixels),
       prepareDepth()
     ])
-    const maps = ready ? await shapeRelief((await measureDepth(toSharp(pixels))).grown, size) : null
+    const depth = ready ? (await measureDepth(toSharp(pixels))).grown : null
     const views = onwardViews(motion, direction, { frames, fps, parallax: ready })
     return async (bench) => {
       const border = borderFor(views, size)
-      const plate = allocatePlate(bench, { ...size, region: WHOLE_FRAME, border, halved: true })
-      const order = { plate, pixels: bench.store(frame) }
-      await bench.ask('fillPlate', () => order)
+      const shape = { ...size, region: WHOLE_FRAME, border, halved: true }
+      const plate = await storePlate(bench, shape, { frame })
       return {
-        take: { views, plates: views.map(() => plate), relief: maps && storeRelief(bench, maps) },
+        take: {
+          views,
+          plates: views.map(() => plate),
+          relief: depth && (await storeRelief(bench, depth, size))
+        },
         direction,
         strength: (at) => smoothStep(at / fps / LOOK_FADE_SEC),
         brightness: meanLuma(pixels)

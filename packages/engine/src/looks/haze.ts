@@ -4,7 +4,7 @@ import { CELL, type Grid, type Weather } from '../render/recipe'
 
 /** How much of the furthest surface is hidden, and how much that varies from bank to bank. */
 const HAZE: Record<Atmosphere, { density: number; banks: number }> = {
-  fog: { density: 0.66, banks: 0.3 },
+  fog: { density: 0.7, banks: 0.3 },
   rain: { density: 0.24, banks: 0.2 },
   snow: { density: 0.26, banks: 0.2 }
 }
@@ -13,7 +13,7 @@ const FOREGROUND = 0.1
 const WAVES = 4
 
 export function hazeLuma({ kind, brightness }: Weather): number {
-  return Math.round(Math.min(222, (kind === 'rain' ? 40 : 95) + brightness * 0.85))
+  return Math.round(Math.min(222, (kind === 'rain' ? 40 : 115) + brightness * 0.8))
 }
 
 /** Long, low waves that drift at their own speeds, as tables of sines across and down. */

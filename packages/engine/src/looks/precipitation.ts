@@ -54,9 +54,9 @@ function drawStreak(surface: Surface, particle: Particle): void {
   const { luma, grid } = surface
   const { unit, nearness } = particle
   const length = unit * (0.018 + 0.05 * nearness)
-  const thickness = unit * (0.0004 + 0.0009 * nearness)
+  const thickness = unit * (0.0006 + 0.0009 * nearness)
   const reach = Math.max(1, thickness)
-  const opacity = particle.opacity * (0.3 + 0.25 * nearness) * Math.sqrt(thickness / reach)
+  const opacity = particle.opacity * (0.45 + 0.2 * nearness) * Math.sqrt(thickness / reach)
   const stride = grid.columns * CELL
   const end = Math.min(grid.size.height, particle.y + length)
   for (let y = Math.max(0, Math.ceil(particle.y)); y < end; y++) {

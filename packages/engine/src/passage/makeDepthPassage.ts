@@ -19,7 +19,7 @@ import { meanLuma, takeOf, type LoadedScene } from '../render/scene'
 import { scaleStride, strideOf, viewAfter } from '../render/stride'
 
 /** A passage goes further than a shot does, since it has a whole picture to leave. */
-const FURTHER = 2.5
+const FURTHER = 3
 /** The share of the clip, about its middle, in which one picture gives way to the other. */
 const HANDOVER: Record<Pace, number> = { slow: 0.8, normal: 0.6, fast: 0.35 }
 /** The share of the clip that the look and weather take to come, and to go. */

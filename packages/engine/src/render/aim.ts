@@ -1,27 +1,73 @@
-import { regionSeen, type CameraView, type Framing } from '@photovideo/domain'
+import {
+  WHOLE_PHOTO,
+  framedRegion,
+  regionSeen,
+  type CameraView,
+  type Framing,
+  type Region,
+  type Stage
+} from '@photovideo/domain'
 import { prominenceOf, prominentCore } from '../cutout/findSubject'
+import { sight, smallCopy } from '../cutout/sight'
 import type { DepthMap } from '../depth/depthMap'
 import { boundsOf, findBlobs } from '../planes/blobs'
 import { resamplePlane, toBytes } from '../planes/filters'
 import { sizeWithArea } from '../planes/pixels'
+import type { Picture } from './photo'
 
 /** With no subject known: heads are more often above the middle than below it. */
-const UNKNOWN_SUBJECT: Framing = { x: 0.5, y: 0.4, zoom: 1 }
-const SCENERY: Framing = { x: 0.5, y: 0.47, zoom: 1 }
+const UNKNOWN_SUBJECT = { x: 0.5, y: 0.4 }
+const SCENERY = { x: 0.5, y: 0.47 }
 /** Above the subject, in views. */
 const HEADROOM = 0.08
 const SURVEYED_CELLS = 16_000
+/** A crop that keeps more of the photo than this is not worth looking for faces in. */
+const NEARLY_WHOLE = 0.9
 
-/** The widest framing that closes on the subject, and keeps its top in each of a move's `ends`. */
-export function aimAtSubject(depth: DepthMap | null, ends: readonly CameraView[]): Framing {
+/** A centre that keeps `low` to `high` within `reach`, moved as little as it can be; `low` first. */
+function covering(centre: number, reach: number, low: number, high: number): number {
+  return Math.min(Math.max(centre, high - reach), low + reach)
+}
+
+/** The middle of the photo, as the Composer shows it, moved only if it would cut the main face. */
+export async function cropToFaces(picture: Picture, stage: Stage): Promise<Region> {
+  const middle = framedRegion(WHOLE_PHOTO, stage)
+  const [width, height] = [middle.right - middle.left, middle.bottom - middle.top]
+  if (typeof picture !== 'string' || width * height > NEARLY_WHOLE) return middle
+  const framings = await sight().call('suggestFramings', await smallCopy(picture), null)
+  const face = framings.find(({ kind }) => kind === 'face')?.keep
+  if (!face) return middle
+  const x = covering(0.5, width * (0.5 - HEADROOM), face.left, face.right)
+  const y = covering(0.5, height * (0.5 - HEADROOM), face.top, face.bottom)
+  return framedRegion({ x, y, zoom: 1 }, stage)
+}
+
+function subjectCentre(depth: DepthMap | null, viewHeight: number): { x: number; y: number } {
   if (!depth) return UNKNOWN_SUBJECT
   const small = toBytes(resamplePlane(depth, sizeWithArea(depth, SURVEYED_CELLS)))
   const core = prominentCore(prominenceOf(small))
   if (!core) return SCENERY
   const [subject] = findBlobs(core, (at) => core.data[at]! > 0)
   const { left, top, right, bottom } = boundsOf(subject!, core)
-  const seen = ends.map((view) => regionSeen(view, 1))
-  const height = Math.min(...seen.map((region) => region.bottom - region.top))
-  const y = Math.min((top + bottom) / 2, top + height * (0.5 - HEADROOM))
-  return { x: (left + right) / 2, y, zoom: 1 }
+  const y = Math.min((top + bottom) / 2, top + viewHeight * (0.5 - HEADROOM))
+  return { x: (left + right) / 2, y }
+}
+
+/** The widest framing within a crop that closes on the subject, and keeps its top in a move's `ends`. */
+export function aimAtSubject(
+  depth: DepthMap | null,
+  crop: Region,
+  ends: readonly CameraView[]
+): Framing {
+  const nearest = ends.map((view) => regionSeen(view, 1))
+  const { x, y } = subjectCentre(depth, Math.min(...nearest.map(({ top, bottom }) => bottom - top)))
+  const within = (centre: number, low: number, high: number, side: 'width' | 'height'): number => {
+    const half = Math.min(...ends.map((view) => view[side])) / 2
+    return Math.min(Math.max(centre, low + half), high - half)
+  }
+  return {
+    x: within(x, crop.left, crop.right, 'width'),
+    y: within(y, crop.top, crop.bottom, 'height'),
+    zoom: 1
+  }
 }

@@ -3,7 +3,6 @@ export type Address = number
 
 type ReliefArgs = [first: Address, stride: number, width: number, height: number]
 type GridArgs = [columns: number, rows: number]
-type WarpArgs = [source: Address, stride: number, target: Address, xs: Address, ys: Address]
 type Line = [start: number, step: number]
 
 /** What `assembly/index.ts` exports; each is described there. */
@@ -33,12 +32,21 @@ export interface Kernels {
       high: number
     ]
   ): void
-  warpLuma(...args: [...WarpArgs, ...GridArgs]): void
-  warpChroma(...args: [...WarpArgs, ...GridArgs, halved: boolean]): void
+  stackRows(from: Address, stride: number, count: number, to: Address, chroma: boolean): void
+  warp(
+    plate: Address,
+    stride: number,
+    weights: Address,
+    target: Address,
+    nodesX: Address,
+    nodesY: Address,
+    places: Address,
+    ...rest: [...GridArgs, chroma: boolean, halved: boolean]
+  ): void
   blend(
     plane: Address,
     other: Address,
-    colour: number,
+    level: number,
     mask: Address,
     gain: number,
     ...rest: [...GridArgs, chroma: boolean]

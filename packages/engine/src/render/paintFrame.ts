@@ -8,7 +8,6 @@ import { CELL, type Canvas, type FrameOrder } from './recipe'
 const BLACK = 16
 const WHITE = 235
 const NO_CHROMA = 128
-const BOTH_BYTES = 0x101
 
 /** Moves the first canvas toward another, or toward a grey of the given luma. */
 function blend(
@@ -21,8 +20,8 @@ function blend(
   const { luma, chroma } = scratch.canvases[0]!
   const [other, grey] = typeof toward === 'number' ? [{ luma: 0, chroma: 0 }, toward] : [toward, 0]
   const shares = [mask, gain, grid.columns, grid.rows] as const
-  kernels.blend(luma, other.luma, grey * BOTH_BYTES, ...shares, false)
-  kernels.blend(chroma, other.chroma, NO_CHROMA * BOTH_BYTES, ...shares, true)
+  kernels.blend(luma, other.luma, grey, ...shares, false)
+  kernels.blend(chroma, other.chroma, NO_CHROMA, ...shares, true)
 }
 
 function develop({ kernels }: Easel, { grid, scratch, grade, target }: FrameOrder): void {

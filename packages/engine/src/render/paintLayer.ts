@@ -1,3 +1,4 @@
+import { CHROMA_WEIGHTS_OFFSET } from './filterWeights'
 import type { Address, Easel } from './kernels'
 import {
   CELL,
@@ -86,9 +87,18 @@ export function paintLayer(easel: Easel, order: FrameOrder, layer: Layer, index:
   place(scratch.nodesX, ACROSS)
   place(scratch.nodesY, DOWN)
   const canvas = scratch.canvases[index]!
-  const nodes = [scratch.nodesX, scratch.nodesY, columns, rows] as const
-  kernels.warpLuma(plate.luma, plate.lumaStride, canvas.luma, ...nodes)
-  kernels.warpChroma(plate.chroma, plate.chromaStride, canvas.chroma, ...nodes, plate.halved)
+  const { stride, halved } = plate
+  const nodes = [scratch.nodesX, scratch.nodesY, scratch.places, columns, rows] as const
+  kernels.warp(plate.luma, stride, order.weights, canvas.luma, ...nodes, false, false)
+  const pairs = [plate.chroma, halved ? stride / 2 : stride] as const
+  kernels.warp(
+    ...pairs,
+    order.weights + CHROMA_WEIGHTS_OFFSET,
+    canvas.chroma,
+    ...nodes,
+    true,
+    halved
+  )
 
   if (relief && (order.weather || order.entering)) {
     kernels.readRelief(...texels(relief.soft, relief), nearness, columns, rows)

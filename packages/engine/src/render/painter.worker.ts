@@ -1,18 +1,22 @@
-import { answerCalls } from '../threads/workerCalls'
+// Imports only what it runs, and so neither `domain` nor `media`: a cold start waits for this thread.
+import type { Size } from '@photovideo/domain'
+import type { Plane } from '../planes/pixels'
+import { answerCalls } from '../threads/answerCalls'
 import { fillPlate } from './fillPlate'
 import type { Easel, Kernels } from './kernels'
 import { paintFrame } from './paintFrame'
+import { shapeRelief } from './shapeRelief'
 
 let attached: { kernels: Kernels; memory: WebAssembly.Memory } | undefined
 let knownHeapBytes = 0
 
-function withEasel<Order>(work: (easel: Easel, order: Order) => void) {
-  return (heapBytes: number, order: Order): void => {
+function withEasel<Order, Result>(work: (easel: Easel, order: Order) => Result) {
+  return (heapBytes: number, order: Order): Result => {
     if (!attached) throw new Error('A painting thread was restarted.')
     // A thread hears of another's growing the heap at no fixed time, unless it asks.
     if (heapBytes !== knownHeapBytes) attached.memory.grow(0)
     knownHeapBytes = heapBytes
-    work({ kernels: attached.kernels, buffer: attached.memory.buffer }, order)
+    return work({ kernels: attached.kernels, buffer: attached.memory.buffer }, order)
   }
 }
 
@@ -21,6 +25,9 @@ const calls = {
     const { exports } = new WebAssembly.Instance(module, { env: { memory } })
     attached = { kernels: exports as Kernels, memory }
   },
+  shapeRelief: withEasel((_easel, { depth, size }: { depth: Plane; size: Size }) =>
+    shapeRelief(depth, size)
+  ),
   fillPlate: withEasel(fillPlate),
   paintFrame: withEasel(paintFrame)
 }

@@ -1,6 +1,7 @@
 import { regionSeen, type CameraView, type Region, type Size } from '@photovideo/domain'
 import { RGB_BYTES_TO_YUV } from '../looks/videoColour'
 import { readPixels, toSharp, type RgbPixels } from '../planes/pixels'
+import type { Address } from './kernels'
 import { MIRRORED, type Plate } from './recipe'
 import type { Bench } from './workshop'
 
@@ -46,18 +47,29 @@ export function borderFor(views: readonly CameraView[], size: Size): number {
   return LEAST_BORDER + 2 * Math.round(Math.max(...pixels) / 2)
 }
 
-export function allocatePlate(
+/** Makes a plate from RGB pixels or a packed 4:2:0 frame. */
+export async function storePlate(
   bench: Bench,
-  shape: Pick<Plate, 'width' | 'height' | 'region' | 'border' | 'halved'>
-): Plate {
+  shape: Pick<Plate, 'width' | 'height' | 'region' | 'border' | 'halved'>,
+  source: { rgb: Uint8Array } | { frame: Uint8Array }
+): Promise<Plate> {
   const { width, height, border, halved } = shape
-  const scale = halved ? 0.5 : 1
-  const lumaStride = Math.ceil((width + 2 * border) / 16) * 16
-  const chromaStride = lumaStride * 2 * scale
+  const stride = Math.ceil((width + 2 * border) / 16) * 16
   const rows = height + 2 * border
-  const luma = bench.allocate(lumaStride * rows) + border * (lumaStride + 1)
-  const chroma = bench.allocate(chromaStride * rows * scale) + border * scale * (chromaStride + 2)
-  return { ...shape, luma, lumaStride, chroma, chromaStride }
+  const plane = (scale: number): Address =>
+    bench.allocate(Math.ceil(stride * rows * scale ** 2) * 4) +
+    border * scale * (stride * scale + 1) * 4
+  const plate = { ...shape, stride, luma: plane(1), chroma: plane(halved ? 0.5 : 1) }
+  const order = {
+    plate,
+    matrix: 'rgb' in source ? bench.store(new Float32Array(RGB_BYTES_TO_YUV.flat())) : undefined,
+    pixels: bench.store('rgb' in source ? source.rgb : source.frame),
+    work: bench.allocate(stride * (rows + 1) * 3)
+  }
+  await bench.ask('fillPlate', () => order)
+  bench.free(order.pixels)
+  bench.free(order.work)
+  return plate
 }
 
 /** The whole pixels of the photo that these views can see, along one axis. */
@@ -90,7 +102,7 @@ async function cutPlate(
       .extract({ left, top, width, height })
       .resize(side(width), side(height), { fit: 'fill' })
   )
-  const plate = allocatePlate(bench, {
+  const shape = {
     width: pixels.width,
     height: pixels.height,
     border: borderFor(views, { width: side(photo.width), height: side(photo.height) }),
@@ -101,12 +113,8 @@ async function cutPlate(
       top: top / photo.height,
       bottom: (top + height) / photo.height
     }
-  })
-  const weights = new Float32Array(RGB_BYTES_TO_YUV.flat())
-  const order = { plate, pixels: bench.store(pixels.data), matrix: bench.store(weights) }
-  await bench.ask('fillPlate', () => order)
-  bench.free(order.pixels)
-  return plate
+  }
+  return storePlate(bench, shape, { rgb: pixels.data })
 }
 
 /** The plate for each view: the photo filtered down to the size at which that view shows it. */

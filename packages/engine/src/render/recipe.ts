@@ -23,10 +23,10 @@ export interface Plate extends Size {
   region: Region
   /** Pixels of mirrored picture on every side. */
   border: number
+  /** Samples in a row of luma. Each plane is stacked, as `assembly/sample.ts` describes. */
+  stride: number
   luma: Address
-  lumaStride: number
   chroma: Address
-  chromaStride: number
   /** Chroma is at half size, unless the plate is magnified enough for that to show. */
   halved: boolean
 }
@@ -86,12 +86,14 @@ export interface Scratch {
   nodesX: Address
   nodesY: Address
   mask: Address
+  places: Address
   reliefs: [Address, Address]
 }
 
 export interface FrameOrder extends FrameRecipe {
   grid: Grid
   scratch: Scratch
+  weights: Address
   /** Gets a packed 4:2:0 frame. */
   target: Address
 }

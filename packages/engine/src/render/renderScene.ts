@@ -12,7 +12,7 @@ import {
   type RenderContext,
   type Stage
 } from '@photovideo/domain'
-import { aimAtSubject } from './aim'
+import { aimAtSubject, cropToFaces } from './aim'
 import { film, progressOfFrames } from './film'
 import { openPhoto } from './photo'
 import { widthNeeded } from './plates'
@@ -40,8 +40,12 @@ export function renderScene(
     const stage = { photo: photo.size, output: size, parallax: scene.depth !== null }
     // Fine enough for the film's closest view, so that all of its shots share one decoding.
     const ends = filmPaths(request, stage, WHOLE_PHOTO).flatMap(({ from, to }) => [from, to])
-    const [pixels, depth] = await Promise.all([photo.decode(widthNeeded(ends, size)), depthFound])
-    const framing = shot ? WHOLE_PHOTO : aimAtSubject(depth, ends)
+    const [pixels, depth, crop] = await Promise.all([
+      photo.decode(widthNeeded(ends, size)),
+      depthFound,
+      shot ? null : cropToFaces(scene.picture, stage)
+    ])
+    const framing = crop ? aimAtSubject(depth, crop, ends) : WHOLE_PHOTO
     const path = filmPaths(request, stage, framing)[shot?.index ?? 0]!
     const views = progressOfFrames(request.frames).map((progress) => viewAlong(path, progress))
     return async (bench) => ({

@@ -4,7 +4,7 @@ import type { RgbPixels } from '../planes/pixels'
 import type { Take } from './film'
 import type { Picture } from './photo'
 import { cutPlates } from './plates'
-import { shapeRelief, storeRelief } from './relief'
+import { storeRelief } from './relief'
 import type { Bench } from './workshop'
 
 export interface Scene {
@@ -24,8 +24,11 @@ export async function takeOf(
   views: CameraView[],
   output: Size
 ): Promise<Take> {
-  const relief = depth && storeRelief(bench, await shapeRelief(depth, output))
-  return { views, relief, plates: await cutPlates(bench, pixels, views, output) }
+  const cutting = cutPlates(bench, pixels, views, output)
+  const shaping = depth && storeRelief(bench, depth, output)
+  // If one fails, the other must still end before the bench is given back.
+  await Promise.allSettled([cutting, shaping])
+  return { views, plates: await cutting, relief: await shaping }
 }
 
 /** From a lattice of points, so that it is the same at whatever size the picture was decoded. */

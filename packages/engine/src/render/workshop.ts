@@ -31,7 +31,7 @@ export interface Bench {
   ask<Name extends keyof Work>(
     name: Name,
     order: (painter: number) => Parameters<Work[Name]>[1]
-  ): Promise<void>
+  ): Promise<ReturnType<Work[Name]>>
 }
 
 let current: Workshop | undefined
@@ -57,7 +57,10 @@ function benchIn(workshop: Workshop, held: Set<Address>, pending: Set<Promise<un
     painter.waiting++
     try {
       const args = [heap.bytes, order(painters.indexOf(painter))]
-      await painter.worker.call(name, ...(args as Parameters<PainterCalls[typeof name]>))
+      return (await painter.worker.call(
+        name,
+        ...(args as Parameters<PainterCalls[typeof name]>)
+      )) as never
     } finally {
       painter.waiting--
     }

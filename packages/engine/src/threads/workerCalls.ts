@@ -1,20 +1,9 @@
-import { parentPort, type Worker } from 'node:worker_threads'
+import type { Worker } from 'node:worker_threads'
 import { UserFacingError } from '@photovideo/domain'
 import { startWorker } from '@photovideo/media'
+import type { Answer, Calls } from './answerCalls'
 
-type Calls = Record<string, (...args: never[]) => unknown>
-
-interface Question {
-  id: number
-  name: string
-  args: never[]
-}
-
-interface Answer {
-  id: number
-  value?: unknown
-  fault?: { error: Error; userFacingCode?: string }
-}
+export { answerCalls } from './answerCalls'
 
 export interface WorkerCalls<Offered extends Calls> {
   call<Name extends keyof Offered & string>(
@@ -22,22 +11,6 @@ export interface WorkerCalls<Offered extends Calls> {
     ...args: Parameters<Offered[Name]>
   ): Promise<Awaited<ReturnType<Offered[Name]>>>
   close(): Promise<void>
-}
-
-/** In a worker file: answers the calls of `connectWorker`, one at a time and in order. */
-export function answerCalls(calls: Calls): void {
-  let previous = Promise.resolve()
-  const answer = async ({ id, name, args }: Question): Promise<void> => {
-    try {
-      parentPort?.postMessage({ id, value: await calls[name]?.(...args) })
-    } catch (error) {
-      const userFacingCode = error instanceof UserFacingError ? error.code : undefined
-      parentPort?.postMessage({ id, fault: { error, userFacingCode } })
-    }
-  }
-  parentPort?.on('message', (question: Question) => {
-    previous = previous.then(() => answer(question))
-  })
 }
 
 /**
