@@ -16,6 +16,7 @@ import { UnderstandingCard } from './UnderstandingCard'
 export function ComposerScreen({ mode }: { mode: Mode }): ReactElement {
   const { title, summary, prompt, controls } = MODE_DESCRIPTORS[mode]
   const scroller = useRef<ScrollView>(null)
+  const scrollTo = (y: number): void => scroller.current?.scrollTo({ y })
   return (
     <Page
       back
@@ -26,11 +27,9 @@ export function ComposerScreen({ mode }: { mode: Mode }): ReactElement {
       footer={<GenerateBar mode={mode} />}
     >
       <InputFields mode={mode} />
-      {prompt !== 'none' && (
-        <PromptField mode={mode} scrollTo={(y) => scroller.current?.scrollTo({ y })} />
-      )}
+      {prompt !== 'none' && <PromptField mode={mode} scrollTo={scrollTo} />}
       <UnderstandingCard mode={mode} />
-      {controls.multiShot && <ShotsField mode={mode} />}
+      {controls.multiShot && <ShotsField mode={mode} scrollTo={scrollTo} />}
       <ModelField mode={mode} />
       <OutputFields mode={mode} />
       <StartOver mode={mode} />

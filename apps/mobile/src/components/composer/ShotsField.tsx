@@ -8,7 +8,12 @@ import { changeDraft } from '@/services/drafts'
 
 const NO_WORDS = { prompt: '', enhancedPrompt: undefined }
 
-export function ShotsField({ mode }: { mode: Mode }): ReactElement | null {
+interface ShotsFieldProps {
+  mode: Mode
+  scrollTo(y: number): void
+}
+
+export function ShotsField({ mode, scrollTo }: ShotsFieldProps): ReactElement | null {
   const { order, model, shots, input, planned } = useOrder(mode, (resolved, draft) => ({
     // The switch alone has no use for the prompt, so typing leaves it be.
     order: draft.shots.on ? resolved.order : { ...resolved.order, ...NO_WORDS },
@@ -28,5 +33,14 @@ export function ShotsField({ mode }: { mode: Mode }): ReactElement | null {
   )
 
   if (!model) return null
-  return <ShotPlanner order={order} model={model} photo={photo} draft={shots} {...handlers} />
+  return (
+    <ShotPlanner
+      order={order}
+      model={model}
+      photo={photo}
+      draft={shots}
+      scrollTo={scrollTo}
+      {...handlers}
+    />
+  )
 }

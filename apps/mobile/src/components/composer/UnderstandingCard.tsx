@@ -1,4 +1,4 @@
-import { LIMITS, effectivePrompt, understand, type Mode } from '@photovideo/domain'
+import { LIMITS, effectivePrompt, shotOrderFields, understand, type Mode } from '@photovideo/domain'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
@@ -11,7 +11,8 @@ import { useOrder } from '@/hooks/useOrder'
 export function UnderstandingCard({ mode }: { mode: Mode }): ReactElement | null {
   const reading = useOrder(mode, ({ model, order }, { prompt, shots }) => {
     if (!model || prompt.length > LIMITS.promptCharacters) return null
-    const understanding = understand({ ...order, multiShot: shots.on }, model)
+    const planned = shotOrderFields(shots, { order, model, photo: null })
+    const understanding = understand({ ...order, ...planned }, model)
     if (!understanding) return null
     const { label, description } = model
     return effectivePrompt(order) === ''

@@ -1,6 +1,6 @@
 import { effectivePrompt, type Model, type ShotDraft, type ShotSetting } from '@photovideo/domain'
-import { useMemo, useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { useMemo, useRef, useState, type ReactElement } from 'react'
+import { View, type LayoutChangeEvent } from 'react-native'
 import { Group } from '@/components/ui/Card'
 import { SwitchRow } from '@/components/ui/SwitchRow'
 import { useCanvases } from './canvas/useCanvases'
@@ -16,6 +16,8 @@ interface ShotPlannerProps {
   /** Both should keep their identity, so that typing a prompt does not draw the plan again. */
   onChange(draft: ShotDraft): void
   onSecondsChange(seconds: number): void
+  /** Scrolls the page, to bring the preview into sight when it appears. */
+  scrollTo(y: number): void
 }
 
 /** The Composer's Multi-shot switch and, while that is on, the plan with its preview and strip. */
@@ -24,6 +26,7 @@ export function ShotPlanner({
   model,
   photo,
   draft,
+  scrollTo,
   ...handlers
 }: ShotPlannerProps): ReactElement {
   // Fetched before it is needed, so that the web build's preview also works once offline.
@@ -41,16 +44,24 @@ export function ShotPlanner({
     [mode, prompt, seconds, resolution, aspect, model, id, uri, width, height]
   )
 
+  // The page can scroll to the plan only once that has made it long enough.
+  const opening = useRef(false)
+  function reveal({ nativeEvent }: LayoutChangeEvent): void {
+    if (opening.current) scrollTo(nativeEvent.layout.y)
+    opening.current = false
+  }
+
   return (
-    <View className="gap-3">
+    <View className="gap-3" onLayout={reveal}>
       <Group>
         <SwitchRow
           icon="clapperboard"
           title="Multi-shot"
-          detail="Several shots, same price"
+          detail="More shots, same price"
           value={draft.on}
           onChange={(on) => {
             setSwitchedOn(on)
+            opening.current = on
             handlers.onChange({ ...draft, on })
           }}
         />

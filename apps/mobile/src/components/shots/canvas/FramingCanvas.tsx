@@ -1,10 +1,20 @@
 import type { Framing, Size } from '@photovideo/domain'
-import { Canvas, Fill, Group, Image, Rect } from '@shopify/react-native-skia'
+import {
+  Canvas,
+  Fill,
+  FilterMode,
+  Group,
+  Image,
+  MipmapMode,
+  Rect
+} from '@shopify/react-native-skia'
 import type { ReactElement } from 'react'
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 import { colors } from '@/theme'
 import type { Footage } from '../state/useShotPhoto'
-import { SMOOTH, usePicture } from './SceneShader'
+import { decodePicture } from './scene'
+
+const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear }
 
 interface FramingCanvasProps {
   footage: Footage
@@ -23,7 +33,7 @@ export function FramingCanvas({
   frame,
   photo
 }: FramingCanvasProps): ReactElement {
-  const picture = usePicture(footage)
+  const picture = decodePicture(footage.picture)
   const transform = useDerivedValue(() => [
     { translateX: box.width / 2 },
     { translateY: box.height / 2 },

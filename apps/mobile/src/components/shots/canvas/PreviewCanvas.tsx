@@ -1,10 +1,10 @@
 import type { Size } from '@photovideo/domain'
-import { Canvas, Fill } from '@shopify/react-native-skia'
+import { Canvas, Picture } from '@shopify/react-native-skia'
 import { memo, type ReactElement } from 'react'
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 import { frameUniforms, type Film } from '../model/film'
 import type { Footage } from '../state/useShotPhoto'
-import { SceneShader, useDepth, usePicture } from './SceneShader'
+import { paintScene, useScene } from './scene'
 
 interface PreviewCanvasProps extends Size {
   film: Film
@@ -19,20 +19,14 @@ export const PreviewCanvas = memo(function PreviewCanvas({
   width,
   height
 }: PreviewCanvasProps): ReactElement {
-  const picture = usePicture(footage)
-  const depth = useDepth(film.parallax ? footage : {})
-  const frame = useDerivedValue(() => frameUniforms(film, time.get(), { width, height }))
-  const incoming = useDerivedValue(() => frame.get().incoming)
-  const outgoing = useDerivedValue(() => frame.get().outgoing)
+  const scene = useScene(footage, film.parallax)
+  const picture = useDerivedValue(() => {
+    const frame = { width, height }
+    return paintScene(scene, frameUniforms(film, time.get(), frame), frame)
+  })
   return (
     <Canvas colorSpace="srgb" style={{ width, height }}>
-      <Fill color="black" />
-      {picture &&
-        [outgoing, incoming].map((uniforms, layer) => (
-          <Fill key={layer} blendMode="plus">
-            <SceneShader picture={picture} depth={depth} uniforms={uniforms} />
-          </Fill>
-        ))}
+      <Picture picture={picture} />
     </Canvas>
   )
 })

@@ -1,5 +1,5 @@
-import { Canvas, Circle, Group, Rect, RoundedRect, type SkImage } from '@shopify/react-native-skia'
-import { memo, type ReactElement } from 'react'
+import { Canvas, Circle, Group, Picture, Rect, RoundedRect } from '@shopify/react-native-skia'
+import { memo, useMemo, type ReactElement } from 'react'
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 import { colors, radii } from '@/theme'
 import { filmSeconds, viewUniforms, type Film } from '../model/film'
@@ -7,10 +7,11 @@ import { RULER_HEIGHT, STRIP_HEIGHT, TILE_HEIGHT, xAt } from '../model/stripLayo
 import type { Footage } from '../state/useShotPhoto'
 import { useTileBox } from '../strip/tileBox'
 import type { StripMotion } from '../strip/useStripGestures'
-import { SceneShader, usePicture } from './SceneShader'
+import { paintScene, useScene, type Scene } from './scene'
 
 const TICKS_BOTTOM = RULER_HEIGHT - 5
 const CLOSEST_TICKS = 8
+const CORNER = radii.md
 const GRIP = { width: 12, height: 30 }
 
 interface Placed {
@@ -21,29 +22,37 @@ interface Placed {
 
 interface TileProps extends Placed {
   film: Film
-  picture: SkImage | null
+  scene: Scene | null
   selected: boolean
 }
 
-function Tile({ film, picture, selected, motion, index, scale }: TileProps): ReactElement {
+function Tile({ film, scene, selected, motion, index, scale }: TileProps): ReactElement {
   const box = useTileBox(motion, index, scale)
-  const width = useDerivedValue(() => box.get().width)
   const zIndex = useDerivedValue(() => box.get().raise)
   const transform = useDerivedValue(() => [
     { translateX: box.get().left },
     { translateY: RULER_HEIGHT - box.get().raise }
   ])
-  const shape = { x: 0, y: 0, width, height: TILE_HEIGHT, r: radii.md }
-  const shot = film.shots[index]!
-  const frame = { width: TILE_HEIGHT * film.aspect, height: TILE_HEIGHT }
-  // A shot that continues starts on its neighbour's framing, and only ends on its own.
-  const uniforms = viewUniforms(shot, shot.join === 'continue' ? 1 : 0.5, 1, frame)
+  const shape = useDerivedValue(() => ({
+    rect: { x: 0, y: 0, width: box.get().width, height: TILE_HEIGHT },
+    rx: CORNER,
+    ry: CORNER
+  }))
+  // Long enough for any length that the shot can be dragged to.
+  const frames = useMemo(() => {
+    const shot = film.shots[index]!
+    const frame = { width: TILE_HEIGHT * film.aspect, height: TILE_HEIGHT }
+    // A shot that continues starts on its neighbour's framing, and only ends on its own.
+    const view = viewUniforms(shot, shot.join === 'continue' ? 1 : 0.5, 1, frame)
+    return scene && paintScene(scene, [view], { ...frame, width: filmSeconds(film) * scale })
+  }, [film, index, scene, scale])
   return (
     <Group transform={transform} zIndex={zIndex}>
-      <RoundedRect {...shape} color={colors.raised}>
-        {picture && <SceneShader picture={picture} uniforms={uniforms} />}
-      </RoundedRect>
-      {selected && <RoundedRect {...shape} style="stroke" strokeWidth={2} color={colors.accent} />}
+      <RoundedRect rect={shape} color={colors.raised} />
+      <Group clip={shape}>{frames && <Picture picture={frames} />}</Group>
+      {selected && (
+        <RoundedRect rect={shape} style="stroke" strokeWidth={2} color={colors.accent} />
+      )}
     </Group>
   )
 }
@@ -90,7 +99,7 @@ interface StripCanvasProps {
 
 export const StripCanvas = memo(function StripCanvas(props: StripCanvasProps): ReactElement {
   const { film, footage, motion, time, selected, editable, width, scale } = props
-  const picture = usePicture(footage)
+  const scene = useScene(footage, false)
   const playhead = useDerivedValue(() => [
     { translateX: xAt(Math.min(time.get(), filmSeconds(film)), scale) }
   ])
@@ -101,7 +110,7 @@ export const StripCanvas = memo(function StripCanvas(props: StripCanvasProps): R
         {film.shots.map((_, index) => (
           <Tile
             key={index}
-            {...{ film, picture, motion, index, scale }}
+            {...{ film, scene, motion, index, scale }}
             selected={index === selected}
           />
         ))}

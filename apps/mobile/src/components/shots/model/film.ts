@@ -89,21 +89,17 @@ export function viewUniforms(
 }
 
 /** The two pictures that add up to the frame at `seconds`: the shot, and the one that it leaves. */
-export function frameUniforms(
-  film: Film,
-  seconds: number,
-  frame: Size
-): { incoming: SceneUniforms; outgoing: SceneUniforms } {
+export function frameUniforms(film: Film, seconds: number, frame: Size): SceneUniforms[] {
   'worklet'
   const index = shotIndexAt(film.edges, seconds)
   const shot = film.shots[index]!
   const start = film.edges[index]!
   const mix = joinMix(shot.join, Math.max(0, seconds - start))
   const progress = (seconds - start) / (film.edges[index + 1]! - start)
-  return {
-    incoming: viewUniforms(shot, progress, mix.incoming, frame),
-    outgoing: viewUniforms(film.shots[index - 1] ?? shot, 1, mix.outgoing, frame)
-  }
+  return [
+    viewUniforms(shot, progress, mix.incoming, frame),
+    viewUniforms(film.shots[index - 1] ?? shot, 1, mix.outgoing, frame)
+  ]
 }
 
 /** The largest picture of this shape inside the box, in whole pixels. */

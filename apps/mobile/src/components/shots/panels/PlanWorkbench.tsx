@@ -83,7 +83,6 @@ export const PlanWorkbench = memo(function PlanWorkbench(props: PlanWorkbenchPro
 
   return (
     <View className="gap-3">
-      <StoryChoices source={draft.source} onChoose={chooseStory} />
       <PlanNotices source={draft.source} {...{ setting, editor, onSecondsChange }} />
       <PreviewNote {...{ plan, setting, photo, framed }} />
       <View className="gap-1.5">
@@ -110,6 +109,7 @@ export const PlanWorkbench = memo(function PlanWorkbench(props: PlanWorkbenchPro
         />
         <ShotTools editor={editor} />
       </Card>
+      <StoryChoices source={draft.source} onChoose={chooseStory} />
       <Sheet
         visible={editing}
         onClose={() => setEditing(false)}

@@ -19,6 +19,7 @@ function summaryOf(source: PlanSource): string {
 export function StoryChoices({ source, onChoose }: StoryChoicesProps): ReactElement {
   return (
     <View className="gap-2">
+      <Text variant="caption">Story</Text>
       <ChipRow role="radiogroup" aria-label="Story">
         <Chip
           outlined
