@@ -1,0 +1,3 @@
+import { runPhotovideo } from './setup/runPhotovideo'
+
+await runPhotovideo(process.argv.slice(2))

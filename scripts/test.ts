@@ -1,0 +1,60 @@
+import { openSync, readFileSync, mkdirSync } from 'node:fs'
+import { availableParallelism } from 'node:os'
+import { join } from 'node:path'
+import { ensureDepthWeights } from '@photovideo/engine'
+import pLimit from 'p-limit'
+import { buildServer } from './setup/buildServer'
+import { buildWeb } from './setup/buildWeb'
+import { fail, MOBILE, ROOT, runCommand } from './setup/commands'
+import { ensurePrograms } from './setup/programs'
+
+interface Check {
+  name: string
+  command: string[]
+  cwd?: string
+  after?: () => Promise<void>
+}
+
+const LOGS = join(ROOT, '.cache/logs')
+const cores = availableParallelism()
+const workers = `--maxWorkers=${Math.ceil(cores / 2)}`
+
+// Longest first, so that the short ones fill the cores at the end.
+const CHECKS: Check[] = [
+  { name: 'packages and server', command: ['vitest', 'run', workers] },
+  { name: 'browser', command: ['vitest', 'run', '-c', 'e2e/vitest.config.ts'], after: buildWeb },
+  { name: 'app on iOS and Android', command: ['jest', workers], cwd: MOBILE },
+  { name: 'phone bundles', command: ['npm', 'run', '-s', 'export:native'], cwd: MOBILE },
+  { name: 'ESLint', command: ['eslint', '--max-warnings=0', '.'] },
+  { name: 'types', command: ['tsc', '-p', '.'] },
+  { name: 'app types', command: ['tsc', '-p', 'apps/mobile'] },
+  { name: 'Prettier', command: ['prettier', '--check', '.'] }
+]
+
+/** Prints a check's output whole, when it ends, so that two running at once stay readable. */
+async function passes({ name, command, cwd = ROOT, after }: Check): Promise<boolean> {
+  const start = Date.now()
+  await after?.()
+  const logPath = join(LOGS, `${name}.log`)
+  const log = openSync(logPath, 'w')
+  const status = await runCommand(command, { cwd, stdio: ['ignore', log, log] })
+  const seconds = Math.round((Date.now() - start) / 1000)
+  console.log(
+    `${readFileSync(logPath, 'utf8')}${status === 0 ? '✓' : '✗'} ${name} (${seconds} s)\n`
+  )
+  return status === 0
+}
+
+await ensurePrograms(['ffmpeg', 'exiftool', 'openssl'])
+if (!process.env.CHROMIUM_PATH) await ensurePrograms(['chromium'])
+const depth = await ensureDepthWeights({})
+if (!depth.ready) fail(depth.reason)
+await buildServer()
+mkdirSync(LOGS, { recursive: true })
+
+const inTurn = pLimit(2)
+const results = await Promise.all(CHECKS.map((check) => inTurn(() => passes(check))))
+const failed = CHECKS.filter((_, index) => !results[index]).map(({ name }) => name)
+if (failed.length > 0) console.log(`Failed: ${failed.join(', ')}`)
+console.log(`Checks: ${CHECKS.length - failed.length} passed, ${failed.length} failed`)
+process.exitCode = failed.length > 0 ? 1 : 0
