@@ -156,4 +156,6 @@ CREATE INDEX "ledger_wallet_id_id_index" ON "ledger" USING btree ("wallet_id","i
 CREATE UNIQUE INDEX "ledger_job_id_kind_index" ON "ledger" USING btree ("job_id","kind");--> statement-breakpoint
 CREATE UNIQUE INDEX "outputs_job_id_variation_index_index" ON "outputs" USING btree ("job_id","variation_index");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_store_transaction_id_index" ON "purchases" USING btree ("store","transaction_id");--> statement-breakpoint
-CREATE INDEX "purchases_store_series_id_index" ON "purchases" USING btree ("store","series_id");
+CREATE INDEX "purchases_store_series_id_index" ON "purchases" USING btree ("store","series_id");--> statement-breakpoint
+-- The planner's statistics would keep samples of these, which outlive their rows.
+ALTER TABLE "jobs" ALTER COLUMN "prompt" SET STATISTICS 0, ALTER COLUMN "enhanced_prompt" SET STATISTICS 0, ALTER COLUMN "error_message" SET STATISTICS 0;

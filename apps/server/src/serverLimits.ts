@@ -15,6 +15,8 @@ export const serverLimitsSchema = z.object({
   queueMinutes: limit(6 * 60),
   renderMinutes: limit(15),
   renderMinutesPerSecond: limit(2),
+  /** A backstop only: each clip has its provider's own time-out. */
+  generativeMinutes: limit(12 * 60),
   /** How long files may lie unclaimed before they count as a dead process's. */
   litterSeconds: limit(60)
 })

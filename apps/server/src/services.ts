@@ -32,7 +32,7 @@ export type OnClose = (close: () => Promise<unknown>) => void
 async function openDatabase({ dataDir, databaseUrl, log }: ServiceOptions): Promise<Database> {
   return databaseUrl
     ? (await import('./db/openPostgres')).openPostgres(databaseUrl, log)
-    : (await import('./db/openEmbedded')).openEmbedded(dataDir)
+    : (await import('./db/openEmbedded')).openEmbedded(dataDir, log)
 }
 
 export async function openServices(options: ServiceOptions, onClose: OnClose): Promise<Services> {

@@ -26,6 +26,7 @@ export interface ServeFlags extends BackendFlags {
   worker: boolean
 }
 
+const CLOSING_LIMIT_MS = 30_000
 const WEB_BUILD = fileURLToPath(new URL('../../../mobile/dist', import.meta.url))
 
 function refuse(message: string): never {
@@ -55,6 +56,7 @@ async function runUntilStopped(server: RunningServer, announcement: string): Pro
   await stopped
   // A terminal signals the whole group and npm passes it on again; that must not cut closing short.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {})
+  setTimeout(() => process.exit(1), CLOSING_LIMIT_MS).unref()
   await server.close()
 }
 

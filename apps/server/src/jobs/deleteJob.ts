@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises'
 import { isUnfinished } from '@photovideo/domain'
 import { eq } from 'drizzle-orm'
+import { shredDeletedJobs } from '../db/embeddedUpkeep'
 import { deletedJobs, jobs } from '../db/schema'
 import { changeInstall } from '../installs/installs'
 import type { Services } from '../services'
@@ -38,4 +39,5 @@ export async function deleteAllJobs(services: Services, installId: string): Prom
     // The embedded database answers without yielding, and other requests are waiting.
     await setImmediate()
   }
+  if (services.embedded && owned.length > 0) await shredDeletedJobs(services.db)
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import { isUnfinished, PRODUCTS, UserFacingError, type Job } from '@photovideo/domain'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { openLog } from '../log'
 import { auditBooks } from '../testing/auditBooks'
 import { makePhoto } from '../testing/fixtures'
 import { ModelWallet } from '../testing/ModelWallet'
@@ -49,10 +48,7 @@ interface Person {
 const photo = await makePhoto()
 
 describe.each(DATABASES)('a seeded mix of everything, on the %s database', (database) => {
-  const suite = useScriptedServer(
-    { database, log: openLog('silent'), limits: { unfinishedJobs: 99 } },
-    16
-  )
+  const suite = useScriptedServer({ database, limits: { unfinishedJobs: 99 } }, 16)
 
   async function simulate(seed: number) {
     const people: Person[] = []

@@ -4,13 +4,13 @@ import { extname, join } from 'node:path'
 import { UserFacingError, type ExportedFiles, type ExportFormat } from '@photovideo/domain'
 import { makeGif, makeLivePhoto } from '@photovideo/media'
 import type { OutputRow } from '../db/schema'
-import { hasErrorCode } from '../errors'
+import { hasErrorCode, notFound } from '../errors'
 import type { Services } from '../services'
 import { tidyJobFolder } from '../storage/cleanups'
 import { makeParent } from '../storage/jobFiles'
 import { MINUTE } from '../time'
 import { EXPORT_PATHS, mimeOf } from './locateFile'
-import { savedName } from './outputs'
+import { findOutput, savedName } from './outputs'
 
 const EXPORT_LIMIT_MS = 5 * MINUTE
 const PARTS = { gif: ['gif'], livePhoto: ['still', 'movie'] } as const
@@ -49,7 +49,11 @@ export function createExporter(services: Services): Exporter {
     const key = `${output.id}/${format}`
     const making = underWay.get(key) ?? make(services, output, format)
     underWay.set(key, making)
-    await making.finally(() => underWay.delete(key))
+    await making
+      .finally(() => underWay.delete(key))
+      .catch(async (error) => {
+        throw (await findOutput(services.db, output.id)) ? error : notFound('result')
+      })
     return {
       files: PARTS[format].map((kind) => {
         const name = savedName(output, extname(EXPORT_PATHS[kind]))

@@ -5,7 +5,7 @@ import { dirname, extname, join } from 'node:path'
 import type { Work } from './work'
 
 /** Files that are being written. It lies beside the finished ones, so that a rename is atomic. */
-export function partsFolder({ folder }: Work): string {
+export function partsFolder({ folder }: Pick<Work, 'folder'>): string {
   return join(folder, 'parts')
 }
 

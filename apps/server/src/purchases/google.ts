@@ -26,14 +26,22 @@ function pending(): Refusal {
   return new Refusal(503, 'purchase_pending', 'Google Play is still waiting for this payment.')
 }
 
-function unreachable(): never {
-  throw storeUnreachable()
+interface CallFailure {
+  status?: number
+  code?: string | number
+  config?: { url?: unknown }
+}
+
+/** The client's own error names the URL, and so the purchase token: only its status is kept. */
+function unreachable({ status, code }: CallFailure): never {
+  const cause = `Calling Google Play failed with ${status ?? code}.`
+  throw Object.assign(storeUnreachable(), { cause })
 }
 
 /** Only the Play API's own "no" refuses a receipt; a bad key or an outage leaves it pending. */
-function refuse(error: { status?: number; config?: { url?: unknown } }): never {
+function refuse(error: CallFailure): never {
   const fromPlay = String(error.config?.url).includes('/androidpublisher/')
-  if (!fromPlay || ![400, 404, 410].includes(error.status ?? 0)) unreachable()
+  if (!fromPlay || ![400, 404, 410].includes(error.status ?? 0)) unreachable(error)
   throw invalidReceipt('Google Play does not know it')
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, lte } from 'drizzle-orm'
 import type { Db } from '../db/database'
 import { cleanups, jobs } from '../db/schema'
+import { partsFolder } from '../pipeline/keptFiles'
 import type { Services } from '../services'
 import { after, SECOND } from '../time'
 import { removePath } from './jobFiles'
@@ -20,8 +21,10 @@ export async function tidyJobFolder({ db, files }: Services, jobId: string): Pro
     .select({ status: jobs.status, filesRemoved: jobs.filesRemoved })
     .from(jobs)
     .where(eq(jobs.id, jobId))
-  if (!job || job.filesRemoved) await removePath(files.folder(jobId))
-  else if (job.status !== 'uploading') await removePath(files.parts(jobId))
+  if (!job || job.filesRemoved) return removePath(files.folder(jobId))
+  if (job.status !== 'uploading') await removePath(files.parts(jobId))
+  // What a killed worker was writing, if no other took the job up.
+  if (job.status === 'refunded') await removePath(partsFolder({ folder: files.work(jobId) }))
 }
 
 export async function runDueCleanups(services: Services, now: Date): Promise<void> {

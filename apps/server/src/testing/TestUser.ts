@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { request } from 'node:http'
 import { setTimeout as pause } from 'node:timers/promises'
 import {
   BUILT_IN,
@@ -93,6 +94,19 @@ export class TestUser {
   upload(jobId: string, bytes: Uint8Array, { role = 'image', index = 0, offset = 0 } = {}) {
     const path = `/jobs/${jobId}/inputs/${role}?index=${index}&offset=${offset}`
     return this.call<UploadState>('PUT', path, formWith(bytes))
+  }
+
+  /** Sends the start of a photo and leaves the request open. The result drops the connection. */
+  async beginUpload(jobId: string, bytes: Uint8Array, offset = 0) {
+    const headers = {
+      authorization: `Bearer ${this.token}`,
+      'content-type': 'multipart/form-data; boundary=edge'
+    }
+    const url = `${this.url}/jobs/${jobId}/inputs/image?offset=${offset}`
+    const put = request(url, { method: 'PUT', headers }).on('error', () => {})
+    put.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n')
+    await new Promise((resolve) => put.write(bytes, resolve))
+    return () => put.destroy()
   }
 
   async orderWithPhoto(photo: Uint8Array, changes: Partial<NewJob> = {}) {

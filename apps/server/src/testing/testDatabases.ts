@@ -7,6 +7,7 @@ import pg from 'pg'
 import { PgBoss } from 'pg-boss'
 import { MIGRATIONS } from '../db/database'
 import { openEmbedded } from '../db/openEmbedded'
+import { openLog } from '../log'
 import { removePath } from '../storage/jobFiles'
 
 export type DatabaseKind = 'embedded' | 'postgres'
@@ -48,7 +49,7 @@ export async function copyEmptyDatabase(dataDir: string) {
   if (!existsSync(template)) {
     await mkdir(CACHE, { recursive: true })
     const folder = await mkdtemp(`${template}-`)
-    const database = await openEmbedded(folder)
+    const database = await openEmbedded(folder, openLog('silent'))
     await (await new PgBoss({ ...database.queueConnection, schedule: false }).start()).stop()
     await database.close()
     // Another test file may have been quicker.

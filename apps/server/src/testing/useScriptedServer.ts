@@ -1,5 +1,8 @@
 import type { Job, NewJob } from '@photovideo/domain'
 import { afterAll, afterEach, beforeAll, expect } from 'vitest'
+import { jobs } from '../db/schema'
+import { deleteJob } from '../jobs/deleteJob'
+import { openLog } from '../log'
 import { auditBooks } from './auditBooks'
 import { ScriptedModels } from './ScriptedModels'
 import { startTestServer, type TestServer, type TestServerOptions } from './startTestServer'
@@ -8,14 +11,12 @@ import { TestUser, textOrder } from './TestUser'
 /** One server for a suite. After each test the books must balance, and running jobs are ended. */
 export function useScriptedServer(options: TestServerOptions = {}, concurrency?: number) {
   const models = new ScriptedModels(concurrency)
-  const users: TestUser[] = []
   const suite = {
     models,
     server: undefined as unknown as TestServer,
     async newUser(gift?: Parameters<TestServer['grant']>[1]) {
       const user = await TestUser.register(suite.server.url)
       if (gift) await suite.server.grant(user.id, gift)
-      users.push(user)
       return user
     },
     async succeed(user: TestUser, job: Job) {
@@ -33,13 +34,14 @@ export function useScriptedServer(options: TestServerOptions = {}, concurrency?:
 
   beforeAll(async () => {
     const { studio, render } = models
-    suite.server = await startTestServer({ studio, render, ...options })
+    suite.server = await startTestServer({ studio, render, log: openLog('silent'), ...options })
   })
   afterEach(async () => {
-    for (const user of users.splice(0)) await user.call('DELETE', `/installs/${user.id}/data`)
+    const { services } = suite.server
+    for (const job of await services.db.select().from(jobs)) await deleteJob(services, job)
     for (const run of models.runs.values()) run.succeed()
     models.runs.clear()
-    expect(await auditBooks(suite.server.services.db)).toEqual([])
+    expect(await auditBooks(services.db)).toEqual([])
   })
   afterAll(() => suite.server?.close())
   return suite

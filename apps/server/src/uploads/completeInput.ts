@@ -19,10 +19,7 @@ import { changeUnfinishedJob, enqueue, refund, updateJob } from '../jobs/transit
 import type { Services } from '../services'
 import { bookCleanup } from '../storage/cleanups'
 import { makeParent, removePath } from '../storage/jobFiles'
-import { MINUTE } from '../time'
 import { readWallet, viewWallet } from '../wallet/wallets'
-
-const CHECK_LIMIT_MS = 5 * MINUTE
 
 export async function isComplete(db: Db, inputId: string): Promise<boolean> {
   return (await db.$count(inputs, and(eq(inputs.id, inputId), eq(inputs.complete, true)))) > 0
@@ -69,13 +66,11 @@ export function completeInput(
   return scratch.use(async (folder) => {
     const destination = join(folder, 'input')
     const previewPath = join(folder, 'preview.jpg')
-    const signal = AbortSignal.timeout(CHECK_LIMIT_MS)
     const { mime, width, height, durationSec } = await acceptUpload({
       path: partPath,
       kind: input.kind,
       destination,
-      previewPath,
-      signal
+      previewPath
     })
     const fault = durationSec && checkVideoLength(slotOf(job.mode, input.role)!, durationSec)
     if (fault) throw new UserFacingError('invalid_input', fault)

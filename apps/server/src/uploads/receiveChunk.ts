@@ -149,6 +149,8 @@ export async function receiveChunk(
       if (cutOff) refusal = new UserFacingError('upload_cut', 'The upload was cut off; resume it.')
     }
   } catch (error) {
+    // The part vanishes when the job is deleted or ends, and then that is the answer.
+    await findInput(services, place)
     await refundUnusable(services, job, input, error)
     if (!(await isComplete(services.db, input.id))) throw error
   } finally {

@@ -1,13 +1,12 @@
 import { existsSync, statSync } from 'node:fs'
 import { symlink } from 'node:fs/promises'
-import { request } from 'node:http'
 import { join } from 'node:path'
 import { BUILT_IN, type Job, type NewJob } from '@photovideo/domain'
 import { describe, expect, it } from 'vitest'
 import { makeParent } from '../storage/jobFiles'
 import { filesIn, makeClip, makePhoto } from '../testing/fixtures'
 import { DATABASES } from '../testing/testDatabases'
-import { photoOrder, until, type TestUser } from '../testing/TestUser'
+import { photoOrder, until } from '../testing/TestUser'
 import { useScriptedServer } from '../testing/useScriptedServer'
 
 const [photo, clip, shortClip] = await Promise.all([makePhoto('640x480'), makeClip(4), makeClip(1)])
@@ -16,20 +15,6 @@ const AS_SOURCE = { role: 'sourceVideo' }
 function upscale(bytes: number, durationSec: number): NewJob {
   const inputs = [{ role: 'sourceVideo', bytes, durationSec } as const]
   return { mode: 'upscale', modelId: BUILT_IN.smoothUpscale, resolution: '720p', inputs }
-}
-
-/** Sends the start of a file, then drops the connection. */
-async function uploadAndHangUp(user: TestUser, job: Job, bytes: Buffer) {
-  const put = request(`${user.url}/jobs/${job.id}/inputs/image`, {
-    method: 'PUT',
-    headers: {
-      authorization: `Bearer ${user.token}`,
-      'content-type': 'multipart/form-data; boundary=edge'
-    }
-  }).on('error', () => {})
-  put.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n')
-  await new Promise((resolve) => put.write(bytes, resolve))
-  return () => put.destroy()
 }
 
 describe.each(DATABASES)('uploads on the %s database', (database) => {
@@ -61,7 +46,7 @@ describe.each(DATABASES)('uploads on the %s database', (database) => {
     const user = await newUser()
     const job = await user.order(photoOrder(photo.length))
     const sent = Math.floor(photo.length * 0.95)
-    const hangUp = await uploadAndHangUp(user, job, photo.subarray(0, sent))
+    const hangUp = await user.beginUpload(job.id, photo.subarray(0, sent))
     const part = join(partsOf(job), job.inputs[0]!.id)
     await until(() => (statSync(part, { throwIfNoEntry: false })?.size ?? 0) > sent - 100)
     hangUp()

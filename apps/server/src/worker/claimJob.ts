@@ -1,5 +1,5 @@
-import { inputs, type InputRow, type JobRow } from '../db/schema'
 import { eq } from 'drizzle-orm'
+import { inputs, type InputRow, type JobRow } from '../db/schema'
 import { findJobRow } from '../jobs/storedJob'
 import { changeUnfinishedJob, refund, updateJob } from '../jobs/transitions'
 import type { Services } from '../services'
@@ -12,7 +12,9 @@ const MAX_CRASHES = 5
 
 const CRASHED = { code: 'worker_crashed', message: 'The server kept stopping during this job.' }
 
-function renderDeadline({ limits }: Services, job: ClaimedJob): Date {
+function renderDeadline({ limits, studio }: Services, job: ClaimedJob): Date {
+  const model = studio.find(job.modelId)?.offer.model
+  if (model?.kind === 'generative') return after(limits.generativeMinutes * MINUTE)
   const seconds = job.inputs.reduce(
     (sum, input) => sum + (input.durationSec ?? 0),
     job.seconds ?? 0

@@ -1,4 +1,5 @@
-import { and, lte, not, sql } from 'drizzle-orm'
+import { and, lte, not } from 'drizzle-orm'
+import { vacuum, watchForDeletions } from '../db/embeddedUpkeep'
 import { jobs, type JobRow } from '../db/schema'
 import { changeInstall } from '../installs/installs'
 import { failJob, updateJob, type Failure } from '../jobs/transitions'
@@ -48,13 +49,15 @@ export async function sweep(services: Services, now: Date): Promise<void> {
 }
 
 export function startSweeper(services: Services): () => Promise<void> {
-  const { db, log } = services
+  const { db, embedded, log } = services
   const onError = (err: unknown): void => log.error({ err }, 'A sweep failed.')
-  const stops = [repeat(2 * SECOND, () => sweep(services, new Date()), onError)]
-  if (services.embedded) {
-    // It has no autovacuum.
-    stops.push(repeat(10 * MINUTE, async () => db.execute(sql`vacuum (analyze)`), onError))
+  const shredIfNeeded = watchForDeletions(db)
+  async function round(): Promise<void> {
+    if (embedded) await shredIfNeeded().catch(onError)
+    await sweep(services, new Date())
   }
+  const stops = [repeat(2 * SECOND, round, onError)]
+  if (embedded) stops.push(repeat(10 * MINUTE, () => vacuum(db), onError))
   return async () => {
     await Promise.all(stops.map((stop) => stop()))
   }
