@@ -66,7 +66,7 @@ export const LOOK_PHRASES: Phrases<Look> = {
   vivid: ['vivid', 'vibrant', 'colou?rful', 'saturated', 'punchy'],
   cinematic: ['cinematic', 'filmic', 'dramatic', 'epic'],
   moody: ['moody', 'gloomy', 'sombre', 'somber', 'eerie', 'spooky', 'mysterious'],
-  bright: ['bright (?:and airy|look|light)', 'airy', 'high key']
+  bright: ['^bright$', 'bright (?:and airy|look|light)', 'airy', 'high key']
 }
 
 export const ATMOSPHERE_PHRASES: Phrases<Atmosphere> = {

@@ -138,9 +138,14 @@ async function streamFrames(
   const bytes = frameBytes(request.size, 'yuv420p')
   const started: Promise<void>[] = []
   const paint = (frame: number, target: Address): { target: Address; done: Promise<void> } => {
-    const order = { ...recipeAt(frame), grid, weights, target }
     const done = Promise.resolve(script.beforeFrame?.(frame)).then(() =>
-      bench.ask('paintFrame', (painter) => ({ ...order, scratch: scratches[painter]! }))
+      bench.ask('paintFrame', (painter) => ({
+        ...recipeAt(frame),
+        grid,
+        weights,
+        target,
+        scratch: scratches[painter]!
+      }))
     )
     started.push(done.catch(() => {}))
     return { target, done }
