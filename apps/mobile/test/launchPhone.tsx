@@ -73,7 +73,7 @@ async function openApp() {
     endProcess()
     quit = undefined
   }
-  await eventually(() => screen.getByLabelText('Animate a photo'))
+  await eventually(() => control('Animate a photo'))
 }
 
 /** A user leaves an app before quitting it, which is its moment to save. */
@@ -91,9 +91,15 @@ function wipeFiles() {
   }
 }
 
+/** Says what is on screen instead: the library's own error prints the whole tree at each try. */
+function missing(name: Name): never {
+  const texts = screen.queryAllByText(/./).map(({ props }) => [props.children].flat().join(''))
+  throw new Error(`${name} is not on screen: ${texts.join(' | ')}`)
+}
+
 /** The last match is the one on top, such as a dialog's over the screen's. */
 function control(name: Name) {
-  return screen.getAllByLabelText(name).at(-1)!
+  return screen.queryAllByLabelText(name).at(-1) ?? missing(name)
 }
 
 function stateOf(name: Name) {
@@ -114,7 +120,7 @@ const device: Device = {
     await device.tap(name)
   },
   type: (name, text) => eventually(() => fireEvent.changeText(control(name), text)),
-  see: (text) => eventually(() => void screen.getAllByText(text)),
+  see: (text) => eventually(() => void (screen.queryAllByText(text)[0] ?? missing(text))),
   find: (name, state = 'present') =>
     eventually(() => {
       if (state === 'absent') return expect(screen.queryAllByLabelText(name).length).toBe(0)

@@ -6,7 +6,7 @@ import { launchPhone } from './launchPhone'
 import { accountOf, eventually } from './support/device'
 import { finishedJob } from './support/finishedJob'
 import { probe } from './support/media'
-import { useServer } from './support/server'
+import { suiteServer } from './support/server'
 
 const mockRequestReview = jest.fn(async () => {})
 const mockShare = jest.fn(async (_uri: string, _options: unknown) => {})
@@ -23,7 +23,7 @@ jest.mock('../modules/live-photo', () => ({
     `live-${mockLivePhotos.push(await Promise.all(uris.map(mockRead)))}`
 }))
 
-const start = useServer({ standIn: { stepMs: 10 } })
+const start = suiteServer({ standIn: { stepMs: 10 } })
 
 async function openResult() {
   const server = await start()

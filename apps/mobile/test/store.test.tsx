@@ -1,9 +1,9 @@
 import { setConnected } from './fakes/radio'
 import { interfere, launchPhone } from './launchPhone'
 import { accountOf, eventually } from './support/device'
-import { useServer } from './support/server'
+import { suiteServer } from './support/server'
 
-const start = useServer({ worker: false })
+const start = suiteServer({ worker: false })
 
 test('a cancelled purchase changes nothing; one made offline or unanswered is granted once, later', async () => {
   const server = await start()

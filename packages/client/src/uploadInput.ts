@@ -12,7 +12,8 @@ export interface Upload extends InputAddress {
   chunkBytes?: number
 }
 
-const CHUNK_BYTES = 2 * 1024 * 1024
+/** Little to send again after a cut, and under the 1 MiB that proxies allow by default. */
+const CHUNK_BYTES = 1_000_000
 
 /** Sends what the server lacks. After a `NetworkError`, call it again: it resumes. */
 export async function uploadInput(jobs: Pick<JobsApi, 'sendChunk'>, upload: Upload): Promise<void> {

@@ -11,7 +11,7 @@ async function locate({ source }: DraftInput): Promise<string | null> {
       const { inputs } = await api.jobs.get(source.jobId)
       return inputs.find(({ id }) => id === source.id)?.previewUrl ?? null
     }
-    const output = (await api.jobs.outputs(source.jobId)).find(({ id }) => id === source.id)
+    const output = (await api.outputs.list(source.jobId)).find(({ id }) => id === source.id)
     return output?.thumbnailUrl ?? null
   } catch (error) {
     if (isRefusal(error)) return null

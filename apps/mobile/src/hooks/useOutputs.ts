@@ -6,7 +6,7 @@ import { api } from '@/services/api'
 export function useOutputs(jobId: string | undefined): UseQueryResult<Output[]> {
   return useQuery({
     queryKey: ['outputs', jobId],
-    queryFn: jobId ? () => api.jobs.outputs(jobId) : skipToken,
+    queryFn: jobId ? () => api.outputs.list(jobId) : skipToken,
     staleTime: 10 * 60_000,
     refetchOnWindowFocus: false,
     refetchOnReconnect: false

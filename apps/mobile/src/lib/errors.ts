@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '@/services/client'
+import { ApiError, NetworkError, isTransient } from '@photovideo/client'
 import { UserFacingError } from '@photovideo/domain'
 
 export function describeError(error: unknown): string {
@@ -11,5 +11,5 @@ export function describeError(error: unknown): string {
 
 /** The server read the request and said no, so the same request would fail again. */
 export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && ![408, 429].includes(error.status)
+  return error instanceof ApiError && !isTransient(error)
 }

@@ -1,4 +1,4 @@
-import { connectApi } from '@/services/client'
+import { connectApi } from '@photovideo/client'
 import { installSchema, newInstallSchema, type Install } from '@photovideo/domain'
 import { Platform } from 'react-native'
 import { SERVER_URL } from '@/config/server'
@@ -14,10 +14,6 @@ export const api = connectApi({
   readToken: async () => (await ensureInstall()).token,
   fetch: watchedFetch
 })
-
-export function resolveUrl(url: string): string {
-  return url.startsWith('/') ? SERVER_URL + url : url
-}
 
 async function register(): Promise<Install> {
   const created = await api.installs.create(newInstallSchema.parse({ platform: Platform.OS }))

@@ -1,4 +1,4 @@
-import { ApiError } from '@/services/client'
+import { ApiError } from '@photovideo/client'
 import { isUnfinished, type Feed, type Job } from '@photovideo/domain'
 import { queryOptions } from '@tanstack/react-query'
 import { EMPTY_FEED, applyPages, mergeJobs, type FeedState } from '@/lib/feedState'
@@ -31,7 +31,8 @@ function announceFinished(before: Job[], after: Job[]): void {
 async function poll({ signal }: { signal: AbortSignal }): Promise<FeedState> {
   let since = readFeed().cursor
   const pages = await fetchPages(since).catch(async (error: unknown) => {
-    if (!(error instanceof ApiError) || error.status !== 401) throw error
+    // By its code, since a proxy's 401 is no reason to give up the install and its wallet.
+    if (!(error instanceof ApiError) || error.code !== 'unauthorized') throw error
     await replaceInstall()
     since = undefined
     return fetchPages(since)

@@ -18,7 +18,7 @@ export async function retryJob(job: Job): Promise<Job> {
 
 /** Deleting an unfinished job cancels and refunds it. */
 export async function deleteJob(id: string): Promise<void> {
-  await api.jobs.delete(id)
+  await api.jobs.remove(id)
   removeJobs([id])
   queryClient.removeQueries({ queryKey: ['outputs', id] })
   for (const mode of MODES) {
@@ -44,7 +44,7 @@ export async function clearCachedData(): Promise<void> {
 
 /** Wipes jobs and outputs on the server, and every prompt and picked file here. The wallet stays. */
 export async function deleteAllData(): Promise<void> {
-  await api.installs.deleteData((await ensureInstall()).installId)
+  await api.installs.eraseData((await ensureInstall()).installId)
   await forgetSubmissions(() => true)
   for (const mode of MODES) changeDraft(mode, EMPTY_DRAFT)
   await deleteAllKeptFiles()

@@ -1,4 +1,4 @@
-import { NetworkError } from '@/services/client'
+import { NetworkError } from '@photovideo/client'
 import { PRESETS, enhancePrompt, type Mode } from '@photovideo/domain'
 import { onlineManager } from '@tanstack/react-query'
 import * as Clipboard from 'expo-clipboard'

@@ -13,7 +13,7 @@ import { changeSaves, localSaves, type SaveFormat } from './localSaves'
 
 /** Asks for the link again, as the one on screen may have expired while the user watched. */
 async function originalFile({ id, jobId }: Output): Promise<RemoteFile> {
-  const output = (await api.jobs.outputs(jobId)).find((candidate) => candidate.id === id)
+  const output = (await api.outputs.list(jobId)).find((candidate) => candidate.id === id)
   if (!output) throw new UserFacingError('not_found', 'This result no longer exists.')
   // A link's path ends in the file's clean name.
   const name = output.url.replace(/\?.*/, '').replace(/.*\//, '')
@@ -23,7 +23,7 @@ async function originalFile({ id, jobId }: Output): Promise<RemoteFile> {
 
 async function addAs(output: Output, format: SaveFormat): Promise<string> {
   if (format === 'video' || format === 'image') return addToGallery(await originalFile(output))
-  const { files } = await api.outputs.export(output.id, format)
+  const files = await api.outputs.export(output.id, format)
   const picture = files.find(({ mime }) => mime.startsWith('image/'))
   const movie = files.find(({ mime }) => mime.startsWith('video/'))
   if (picture && format === 'gif') return addToGallery(picture)

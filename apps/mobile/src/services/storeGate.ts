@@ -1,4 +1,4 @@
-import { ApiError } from '@/services/client'
+import { ApiError } from '@photovideo/client'
 import { router } from 'expo-router'
 import { confirmAction, showError } from './dialogs'
 import { refreshFeed } from './feed'

@@ -1,4 +1,4 @@
-import { uploadInput } from '@/services/client'
+import { uploadInput } from '@photovideo/client'
 import { MODE_DESCRIPTORS, type Job } from '@photovideo/domain'
 import { onlineManager } from '@tanstack/react-query'
 import { showDialog } from './dialogs'
@@ -43,7 +43,7 @@ function couldBeAnswerTo({ jobId, order }: Submission, job: Job): boolean {
 }
 
 async function cancelForLostFile(job: Job): Promise<void> {
-  await api.jobs.delete(job.id)
+  await api.jobs.remove(job.id)
   removeJobs([job.id])
   void showDialog({
     title: `${MODE_DESCRIPTORS[job.mode].title} was cancelled`,
@@ -58,13 +58,13 @@ async function sendFiles(job: Job, { files }: Submission, signal: AbortSignal): 
     const input = job.inputs.find((each) => each.role === role && each.index === index)
     if (!input || input.complete) continue
     const file = await openKeptFile(fileId)
-    if (!file) return cancelForLostFile(job)
-    await uploadInput(api, {
+    if (file?.size !== input.bytes) return cancelForLostFile(job)
+    await uploadInput(api.jobs, {
       jobId: job.id,
       role,
       index,
       bytes: file.size,
-      offset: input.received,
+      received: input.received,
       readChunk: file.read,
       signal,
       onProgress: (received) =>

@@ -8,7 +8,7 @@ jest.mock(
 )
 
 // Only NetInfo's radio is faked: its reachability check really calls the server.
-jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () =>
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () =>
   require('../fakes/radio')
 )
 

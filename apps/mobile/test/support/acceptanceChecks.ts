@@ -197,7 +197,7 @@ export function describeAcceptanceChecks({ launch, webBuild, hasPhotoPermission 
       expect(files).toHaveLength(1)
       return files[0]!
     })
-    const { codec, frames } = probe(gif.bytes, { countFrames: true })
+    const { codec, frames } = probe(fixtures.file(gif.name, gif.bytes), { countFrames: true })
     expect([gif.name.slice(-4), codec]).toEqual(['.gif', 'gif'])
     expect(frames).toBeGreaterThanOrEqual(10)
     const record = {

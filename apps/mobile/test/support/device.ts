@@ -36,7 +36,7 @@ export type Launch = (server: TestServer, options?: LaunchOptions) => Promise<De
 export const STORE_RECORDS_KEY = 'testStore.v1'
 
 /** Long enough for a real render on a busy machine. */
-export const PATIENCE_MS = 120_000
+export const PATIENCE_MS = Number(process.env.TEST_PATIENCE_MS ?? 120_000)
 
 /** Tries until the attempt stops throwing. */
 export async function eventually<Value>(attempt: () => Value | Promise<Value>): Promise<Value> {

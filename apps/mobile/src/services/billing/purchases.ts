@@ -15,7 +15,7 @@ export const pendingPurchases = createStore<Receipt[]>([])
 /** Throws the server's refusal. Sending a receipt twice is safe, as the server grants it once. */
 async function deliver(receipt: Receipt): Promise<'granted' | 'pending'> {
   try {
-    await api.purchases.verify(receipt)
+    await api.purchases.submit(receipt)
   } catch (error) {
     // An install that the server has forgotten says nothing about the receipt.
     if (!isRefusal(error) || error.status === 401) return 'pending'
@@ -44,7 +44,7 @@ export async function restorePurchases(): Promise<number> {
   const refusals: unknown[] = []
   try {
     for (const receipt of receipts) {
-      await api.purchases.verify(receipt).then(
+      await api.purchases.submit(receipt).then(
         () => billing.finish(receipt, true),
         (error: unknown) => (isRefusal(error) ? refusals.push(error) : Promise.reject(error))
       )

@@ -1,3 +1,0 @@
-export * from './connectApi'
-export * from './errors'
-export * from './uploadInput'
