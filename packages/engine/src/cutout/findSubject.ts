@@ -7,6 +7,8 @@ import { BACKGROUND, spreadSeeds, SUBJECT } from './spreadSeeds'
 const LEAST_PROMINENCE = 60
 /** What the network's noise can raise or lower level ground by. */
 const NOISE = 26
+/** What a matte covers this far behind the middle of a body may be something else. */
+const BODY_DEPTH = 80
 
 /**
  * How far each pixel stands in front of what lies to both its left and its right. Ground, which is
@@ -71,7 +73,7 @@ function markGround(seeds: Uint8Array, core: Plane): void {
   if (columns.size > 0.7 * width || foot < 0.45 * height) return
   const [left, right] = [Math.min(...columns) - width / 20, Math.max(...columns) + width / 20]
   for (let y = foot; y < height; y++) {
-    const wellBelow = y > foot + 0.25 * (foot - top)
+    const wellBelow = y > foot + 0.2 * (foot - top)
     for (let x = 0; x < width; x++) {
       if (wellBelow || x < left || x > right) seeds[y * width + x] = BACKGROUND
     }
@@ -90,30 +92,41 @@ function seedsAround(core: Plane, depth: Plane, prominence: Plane): Plane {
     const line = data.subarray(row, row + width)
     const furthest = line.reduce((lowest, value) => Math.min(lowest, value))
     const ofCore = line.filter((_, x) => core.data[row + x]).sort()
-    const behind = ofCore.length ? (furthest + ofCore[ofCore.length >> 1]!) / 2 : 255
+    const level = ofCore[ofCore.length >> 1] ?? 255
+    const coreRow = core.data.subarray(row, row + width)
+    const [first, last] = [row + coreRow.indexOf(255), row + coreRow.lastIndexOf(255)]
     for (let at = row; at < row + width; at++) {
-      const isFar =
-        data[at]! < furthest + NOISE || (prominence.data[at]! < NOISE / 2 && data[at]! < behind)
+      const isFlat = prominence.data[at]! < NOISE / 2 && data[at]! < (furthest + level) / 2
+      const isHollow = at > first && at < last && data[at]! > level - 2 * NOISE
+      const isFar = (data[at]! < furthest + NOISE || isFlat) && !isHollow
       if (isFar && !beside[at]) seeds[at] = BACKGROUND
     }
   }
   markGround(seeds, core)
-  inside.forEach((value, at) => value && (seeds[at] = SUBJECT))
+  // At its foot a thing is as near as the ground, so only colour can say where it ends.
+  const firstRow = core.data.indexOf(255)
+  const sureUntil = lastRow >= data.length - width ? lastRow : lastRow - 0.12 * (lastRow - firstRow)
+  for (let at = 0; at <= sureUntil; at++) if (inside[at]) seeds[at] = SUBJECT
   return { width, height, data: seeds }
 }
 
 /** A person's matte is sure of the body's middle, and loose about hair, hands and clothes. */
-function seedsFromMatte(matte: Plane): Plane {
+function seedsFromMatte(matte: Plane, depth: Plane): Plane {
   const reach = Math.sqrt(matte.data.reduce((area, value) => area + value / 255, 0))
   const inside = erode(matte, Math.round(reach / 50)).data
   const near = dilate(matte, Math.ceil(reach / 25)).data
-  const data = inside.map((value, at) => (value > 200 ? SUBJECT : near[at]! < 100 ? BACKGROUND : 0))
+  const nearness = depth.data.filter((_, at) => inside[at]! > 200).sort()
+  const furthest = (nearness[nearness.length >> 1] ?? 0) - BODY_DEPTH
+  const data = inside.map((value, at) => {
+    if (near[at]! < 100) return BACKGROUND
+    return value > 200 && depth.data[at]! > furthest ? SUBJECT : 0
+  })
   return { ...matte, data }
 }
 
 /** The pixels (255) of the people that a matte roughly covers. All three are of one size. */
 export function outlinePeople(picture: RgbPixels, depth: Plane, matte: Plane): Plane {
-  return spreadSeeds(seedsFromMatte(matte), picture, depth)
+  return spreadSeeds(seedsFromMatte(matte, depth), picture, depth)
 }
 
 /** The pixels (255) of the thing that stands furthest in front of its surroundings, if any does. */

@@ -33,8 +33,21 @@ async function peopleIn(picture: RgbPixels, thing: Plane | null): Promise<Pose[]
   return findPeople(picture, [{ ...centre, side, angle: 0 }])
 }
 
-export function tidyOutline(mask: Plane, picture: RgbPixels): Plane {
+function tidyOutline(mask: Plane, picture: RgbPixels): Plane {
   return snapToEdges(mask, picture, { radius: 4, votes: 32, colourTolerance: 80, leastStep: 128 })
+}
+
+/** The map may be of any size. */
+export function maskOfPeople(
+  picture: RgbPixels,
+  map: Plane | null,
+  people: readonly Pose[]
+): Plane {
+  const matte = drawMattes(people, picture)
+  return tidyOutline(
+    map ? outlinePeople(picture, toBytes(resamplePlane(map, picture)), matte) : matte,
+    picture
+  )
 }
 
 /** Who and what a small picture is of. Without depth, only people are found. For worker threads. */
@@ -42,9 +55,9 @@ export async function readScene(picture: RgbPixels, map: Plane | null): Promise<
   const depth = map && toBytes(resamplePlane(map, picture))
   const thing = depth && outlineProminentThing(picture, depth)
   const people = await peopleIn(picture, thing)
-  const matte = drawMattes(people, picture)
-  const ofPeople = areaOf(matte) > (thing ? LEAST_SHARE * areaOf(thing) : 0)
-  const mask = !ofPeople ? thing : depth ? outlinePeople(picture, depth, matte) : matte
-  const subject = mask && tidyOutline(mask, picture)
+  const ofPeople = areaOf(drawMattes(people, picture)) > (thing ? LEAST_SHARE * areaOf(thing) : 0)
+  const subject = ofPeople
+    ? maskOfPeople(picture, depth, people)
+    : thing && tidyOutline(thing, picture)
   return { people, subject: subject?.data.some((value) => value > 127) ? subject : null }
 }

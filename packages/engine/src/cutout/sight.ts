@@ -20,15 +20,15 @@ export async function smallCopy(source: string | Buffer): Promise<RgbPixels> {
   return readPixels(picture.resize({ ...size, fit: 'fill' }))
 }
 
+export async function depthIfAny(path: string): Promise<Plane | null> {
+  return (await prepareDepth()).ready ? (await surveyDepth(path)).outlined : null
+}
+
 /** A stored picture's people and subject, on its small copy. Depth is null without the model. */
 export async function lookAt(
   path: string
 ): Promise<SceneReading & { picture: RgbPixels; depth: Plane | null }> {
   const eyes = sight()
-  const [picture, survey] = await Promise.all([
-    smallCopy(path),
-    prepareDepth().then(({ ready }) => (ready ? surveyDepth(path) : null))
-  ])
-  const depth = survey?.outlined ?? null
+  const [picture, depth] = await Promise.all([smallCopy(path), depthIfAny(path)])
   return { picture, depth, ...(await eyes.call('readScene', picture, depth)) }
 }

@@ -1,3 +1,4 @@
+import { boxBlur } from '../planes/filters'
 import type { Plane, RgbPixels } from '../planes/pixels'
 
 export const SUBJECT = 255
@@ -14,13 +15,15 @@ export function spreadSeeds(seeds: Plane, picture: RgbPixels, depth: Plane): Pla
   const count = width * height
   const stepCosts = (behind: number): Float32Array => {
     const costs = new Float32Array(count)
+    for (let i = 3 * behind; i < 3 * count; i++) {
+      costs[(i / 3) | 0]! += Math.abs(picture.data[i]! - picture.data[i - 3 * behind]!)
+    }
+    // Fur and foliage are full of small steps, which must not add up to more than one outline.
+    const texture = boxBlur({ width, height, data: costs }, 7).data
     for (let at = behind; at < count; at++) {
-      let colour = 0
-      for (let i = 3 * at; i < 3 * at + 3; i++) {
-        colour += Math.abs(picture.data[i]! - picture.data[i - 3 * behind]!)
-      }
-      const drop = depth.data[at]! - depth.data[at - behind]!
-      costs[at] = 0.2 + drop * drop + Math.min(colour / 14, 9) ** 2
+      const colour = costs[at]! / (6 + 0.6 * texture[at]!)
+      const drop = (depth.data[at]! - depth.data[at - behind]!) / 4
+      costs[at] = 0.1 + drop * drop + colour ** 3
     }
     return costs
   }

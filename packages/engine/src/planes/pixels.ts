@@ -32,3 +32,9 @@ export function toSharp({ width, height, data }: Plane | RgbPixels): Sharp {
 export async function uprightSize(picture: Sharp): Promise<Size> {
   return (await picture.metadata()).autoOrient
 }
+
+/** The first channel only: sharp hands grey pictures back as RGB. */
+export async function readPlane(picture: Sharp): Promise<Plane> {
+  const { data, info } = await picture.extractChannel(0).raw().toBuffer({ resolveWithObject: true })
+  return { width: info.width, height: info.height, data }
+}

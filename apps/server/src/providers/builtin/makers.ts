@@ -8,6 +8,16 @@ export interface Maker {
 }
 
 export const MAKERS: Partial<Record<BuiltInId, Maker>> = {
+  [BUILT_IN.paperScene]: { make: engine.makePaperScene },
+  [BUILT_IN.quickSound]: { make: engine.makeQuickSound },
+  [BUILT_IN.recolour]: { make: engine.makeRecolour },
+  [BUILT_IN.smoothUpscale]: { make: engine.makeSmoothUpscale },
+  [BUILT_IN.musicBed]: { make: engine.makeMusicBed },
+  [BUILT_IN.puppet]: { make: engine.makePuppet },
+  [BUILT_IN.collage]: { make: engine.makeCollage, needsDepth: true },
+  [BUILT_IN.retouch]: { make: engine.makeRetouch },
   [BUILT_IN.depthCamera]: { make: engine.makeDepthCamera, needsDepth: true },
+  [BUILT_IN.depthPassage]: { make: engine.makeDepthPassage, needsDepth: true },
+  [BUILT_IN.carryOn]: { make: engine.makeCarryOn },
   [BUILT_IN.panZoom]: { make: engine.makePanZoom }
 }

@@ -1,0 +1,53 @@
+import type { CameraView, Size } from '@photovideo/domain'
+import { framesAhead, type Script } from '../render/film'
+import type { Address } from '../render/kernels'
+import { borderFor, storePlate } from '../render/plates'
+import type { Plate } from '../render/recipe'
+import type { Bench } from '../render/workshop'
+
+const WHOLE = { left: 0, top: 0, right: 1, bottom: 1 }
+
+/** A bench that notes what is allocated through it. */
+function noting(bench: Bench, held: Set<Address>): Bench {
+  const note = (address: Address): Address => (held.add(address), address)
+  return {
+    ...bench,
+    allocate: (bytes) => note(bench.allocate(bytes)),
+    store: (values) => note(bench.store(values)),
+    free: (address) => void (held.delete(address) && bench.free(address))
+  }
+}
+
+/**
+ * A take whose picture is drawn afresh for each frame, into shared memory. Only the frames that
+ * are under way hold any.
+ */
+export function changingPlates(
+  bench: Bench,
+  { width, height }: Size,
+  views: CameraView[],
+  draw: (frame: number, rgb: Uint8Array) => Promise<void>
+): Pick<Script, 'take' | 'beforeFrame'> {
+  const shape = {
+    width,
+    height,
+    region: WHOLE,
+    border: borderFor(views, { width, height }),
+    halved: true
+  }
+  const plates: Plate[] = []
+  const slots = Array.from({ length: framesAhead(bench) }, () => ({
+    rgb: new Uint8Array(new SharedArrayBuffer(3 * width * height)),
+    held: new Set<Address>()
+  }))
+  return {
+    take: { views, plates, relief: null },
+    async beforeFrame(frame) {
+      const { rgb, held } = slots[frame % slots.length]!
+      const own = noting(bench, held)
+      held.forEach(own.free)
+      await draw(frame, rgb)
+      plates[frame] = await storePlate(own, shape, { rgb })
+    }
+  }
+}

@@ -1,0 +1,54 @@
+import {
+  UserFacingError,
+  editsToMake,
+  readEdit,
+  type ClipRequest,
+  type RenderContext
+} from '@photovideo/domain'
+import { lookAt } from '../cutout/sight'
+import { requiredInput } from '../render/inputs'
+import { withWorker } from '../threads/workerCalls'
+import type { RetouchCalls, Separation } from './retouch.worker'
+
+const WORKER = new URL('./retouch.worker.ts', import.meta.url)
+
+async function separate(path: string): Promise<Separation> {
+  const { subject, depth } = await lookAt(path)
+  if (subject) return { subject, depth }
+  if (depth) return { subject, depth }
+  throw new UserFacingError(
+    'no_subject',
+    'Without its depth model, the server can tell only a person from the background, and it found none in your picture.'
+  )
+}
+
+export async function makeRetouch(request: ClipRequest, context: RenderContext): Promise<void> {
+  const { size, variation, outputPath } = request
+  const basePath = requiredInput(request, 'baseImage').path
+  const referencePaths = request.inputs
+    .filter(({ role }) => role === 'reference')
+    .map(({ path }) => path)
+  const edits = editsToMake(readEdit(request.prompt), referencePaths.length)
+  if (edits.length === 0) {
+    throw new UserFacingError(
+      'invalid_input',
+      'Retouch found nothing that it can do in your prompt.'
+    )
+  }
+  await withWorker<RetouchCalls, void>(WORKER, context.signal, async (worker) => {
+    context.onProgress(0.1)
+    const isPartial = edits.some(({ target }) => target !== 'picture')
+    const separation = isPartial ? await separate(basePath) : null
+    context.onProgress(0.5)
+    await worker.call('retouch', {
+      basePath,
+      referencePaths,
+      edits,
+      separation,
+      size,
+      variation,
+      outputPath
+    })
+  })
+  context.onProgress(1)
+}
