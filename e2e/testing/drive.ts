@@ -15,7 +15,8 @@ export function drive(page: Page, url: string): BrowserDevice {
   page.on('download', (download) => downloads.push(download))
 
   const onScreen = (locator: Locator) => locator.and(page.locator(ON_SCREEN)).last()
-  const control = (name: Name) => onScreen(page.getByLabel(name, { exact: true }))
+  const control = (name: Name) =>
+    onScreen(page.getByLabel(name, { exact: true }).or(page.getByTestId(name)))
   const STATES = {
     present: '*',
     enabled: ':not([aria-disabled="true"])',

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import { memo, type ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
+import { detailedControl } from '@/lib/detailedControl'
 import { FailedCard } from './FailedCard'
 import { JobSummary, describeJob } from './JobSummary'
 import { UnfinishedCard } from './UnfinishedCard'
@@ -11,7 +12,7 @@ function SucceededCard({ job }: { job: Job }): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={`Open result: ${describeJob(job)}`}
+      {...detailedControl(`Open result: ${describeJob(job)}`)}
       onPress={() => router.push({ pathname: '/result/[id]', params: { id: job.id } })}
       className="rounded-xl bg-panel p-4 active:opacity-80"
     >

@@ -35,7 +35,7 @@ export function JobThumbnail({ job, blurRadius, className }: JobThumbnailProps):
       <Icon name={MODE_ICONS[job.mode]} color="muted" />
       {!!job.thumbnailUrl && (
         <Image
-          alt=""
+          accessibilityLabel=""
           // Keyed without the signature, so that a renewed link still finds the cached picture.
           source={{ uri: job.thumbnailUrl, cacheKey: job.thumbnailUrl.split('?')[0] }}
           recyclingKey={job.id}

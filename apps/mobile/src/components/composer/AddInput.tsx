@@ -6,6 +6,7 @@ import { Spinner } from '@/components/ui/Spinner'
 import { Text } from '@/components/ui/Text'
 import { useStore } from '@/hooks/useStore'
 import { cn } from '@/lib/cn'
+import { detailedControl } from '@/lib/detailedControl'
 import { importing, pickInputs } from '@/services/picker'
 
 interface AddInputProps {
@@ -28,7 +29,7 @@ export function AddInput({ mode, slot, detail, className }: AddInputProps): Reac
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      {...detailedControl(label, detail)}
       aria-busy={busy}
       disabled={busy}
       onPress={() => void pickInputs(mode, slot)}

@@ -7,8 +7,11 @@ import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { useInputUri } from '@/hooks/useInputUri'
 import type { DraftInput } from '@/lib/draft'
+import { colors } from '@/theme'
 
 const FILL = { width: '100%', height: '100%', pointerEvents: 'none' } as const
+/** Grey shows both dark and light artwork on a transparent ground. */
+const PICTURE = { ...FILL, backgroundColor: colors.muted }
 
 function FirstFrame({ uri }: { uri: string }): ReactElement {
   const player = useVideoPlayer(uri)
@@ -37,7 +40,13 @@ export function InputPreview({
     return kind === 'video' && input.source.kind === 'file' ? (
       <FirstFrame uri={uri} />
     ) : (
-      <Image source={{ uri }} alt="" contentFit="cover" cachePolicy="memory" style={FILL} />
+      <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        contentFit="cover"
+        cachePolicy="memory"
+        style={PICTURE}
+      />
     )
   }
   return (
@@ -45,7 +54,7 @@ export function InputPreview({
       <Icon name={uri === null ? 'circle-alert' : kind} color={uri === null ? 'danger' : 'muted'} />
       {uri !== undefined && (
         <Text variant="tiny" className="text-center">
-          {uri === null ? 'No longer available' : 'Ready, with no preview'}
+          {uri === null ? 'File is gone' : 'No preview'}
         </Text>
       )}
     </View>

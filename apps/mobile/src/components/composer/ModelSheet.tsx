@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { useModels } from '@/hooks/useModels'
 import { cn } from '@/lib/cn'
+import { detailedControl } from '@/lib/detailedControl'
 import { modelFacts } from '@/lib/modelFacts'
 import { changeDraft } from '@/services/drafts'
 
@@ -22,9 +23,11 @@ function ModelOption({ model, facts, chosen, onChoose }: ModelOptionProps): Reac
   return (
     <Pressable
       role="radio"
-      aria-label={model.label}
       aria-checked={chosen}
-      accessibilityHint={model.enabled ? `${model.description} ${facts.join('. ')}` : unavailable}
+      {...detailedControl(
+        model.label,
+        model.enabled ? `${model.description} ${facts.join('. ')}` : unavailable
+      )}
       disabled={!model.enabled}
       onPress={onChoose}
       className={cn(

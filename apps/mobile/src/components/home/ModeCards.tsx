@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { MODE_ICONS } from '@/config/modeIcons'
 import { cn } from '@/lib/cn'
+import { detailedControl } from '@/lib/detailedControl'
 import { openComposer } from '@/services/openComposer'
 import { ParallaxScene } from './ParallaxScene'
 
@@ -20,8 +21,7 @@ function ModeButton({
   return (
     <Pressable
       role="button"
-      aria-label={descriptor.title}
-      accessibilityHint={descriptor.summary}
+      {...detailedControl(descriptor.title, descriptor.summary)}
       onPress={() => openComposer(descriptor.mode)}
       className={cn('border border-line bg-panel active:opacity-80', className)}
     >

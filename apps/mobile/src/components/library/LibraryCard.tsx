@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { formatDay } from '@/lib/dates'
+import { detailedControl } from '@/lib/detailedControl'
 import { EXPIRED_NOTE, expiryOf } from '@/lib/expiry'
 import { resultKind } from '@/lib/library'
 
@@ -44,9 +45,10 @@ export const LibraryCard = memo(function LibraryCard({
     <View className="flex-1 p-1.5">
       <Pressable
         role="button"
-        aria-label={[title.slice(0, 80), detail, expiry.state === 'soon' && expiry.label]
-          .filter(Boolean)
-          .join(', ')}
+        {...detailedControl(
+          `${title.slice(0, 80)}, ${detail}`,
+          expiry.state === 'soon' ? expiry.label : undefined
+        )}
         onPress={() => openResult(job)}
         className="grow overflow-hidden rounded-2xl bg-panel active:opacity-80"
       >

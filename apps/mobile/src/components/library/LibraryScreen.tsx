@@ -54,7 +54,7 @@ function EmptyLibrary(): ReactElement {
       <EmptyState
         icon="layout-grid"
         title="Nothing yet — create your first video"
-        message="Finished videos, pictures and soundtracks collect here."
+        message="Everything you make collects here."
         action={{ title: 'Go to Home', onPress: () => router.navigate('/') }}
       />
     </>

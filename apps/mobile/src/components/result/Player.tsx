@@ -67,7 +67,13 @@ export function Player({ output, player, onError }: PlayerProps): ReactElement {
           surfaceType="textureView"
           style={size}
         />
-        {!ready && <Image source={output.thumbnailUrl} alt="" style={StyleSheet.absoluteFill} />}
+        {!ready && (
+          <Image
+            source={output.thumbnailUrl}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <GestureDetector gesture={gestures} touchAction="pan-y">
           <View collapsable={false} className="absolute inset-0 items-center justify-center">
             {!playing && (

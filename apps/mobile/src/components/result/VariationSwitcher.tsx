@@ -37,7 +37,7 @@ export function VariationSwitcher({
               {output.kind === 'image' ? (
                 <Image
                   source={output.thumbnailUrl}
-                  alt=""
+                  accessibilityLabel=""
                   style={{ width: '100%', height: '100%' }}
                 />
               ) : (

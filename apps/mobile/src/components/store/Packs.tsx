@@ -14,7 +14,7 @@ export function Packs({ products, buyingId, disabled, onBuy }: OfferProps): Reac
         Credit packs
       </Text>
       <Text variant="meta" className="-mt-1">
-        Packs add credits only. 4K and videos over {LIMITS.freeSeconds} seconds need a plan.
+        Credits only: 4K and over {LIMITS.freeSeconds} seconds need a plan.
       </Text>
       <Group>
         {products
@@ -30,8 +30,7 @@ export function Packs({ products, buyingId, disabled, onBuy }: OfferProps): Reac
                   compact
                   variant="outline"
                   title={pack.price}
-                  aria-label={`Buy ${pack.title}`}
-                  accessibilityHint={pack.price}
+                  aria-label={`Buy ${pack.title} for ${pack.price}`}
                   className="min-w-[76px]"
                   busy={buyingId === pack.id}
                   disabled={disabled}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, View, type PressableProps } from 'react-native'
 import { cn } from '@/lib/cn'
+import { detailedControl } from '@/lib/detailedControl'
 import { Icon, type IconName } from './Icon'
 import { IconWell } from './IconWell'
 import { Text } from './Text'
@@ -24,6 +25,7 @@ export function Row({
   selected,
   trailing,
   className,
+  'aria-label': name = value ? `${title}, ${value}` : title,
   ...props
 }: RowProps): ReactElement {
   const isChoice = selected !== undefined
@@ -50,9 +52,8 @@ export function Row({
   return (
     <Pressable
       role={isChoice ? 'radio' : 'button'}
-      aria-label={value ? `${title}, ${value}` : title}
       aria-checked={selected}
-      accessibilityHint={detail}
+      {...detailedControl(name, detail)}
       className={cn(
         '-mx-2 rounded-md px-2 active:bg-white/5',
         props.disabled && 'opacity-55',

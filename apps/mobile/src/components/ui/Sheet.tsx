@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import {
+  Directions,
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView
+} from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { layout } from '@/theme'
 import { Footer } from './Footer'
@@ -26,6 +31,7 @@ export function Sheet({
   footer
 }: SheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets()
+  const swipeDown = Gesture.Fling().runOnJS(true).direction(Directions.DOWN).onStart(onClose)
   return (
     <Modal
       transparent
@@ -50,14 +56,18 @@ export function Sheet({
             className="max-h-[85%] w-full self-center rounded-t-3xl bg-panel"
             style={{ maxWidth: layout.maxWidth }}
           >
-            <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line" />
-            <View className="flex-row items-center gap-2 py-1 pl-5 pr-2">
-              <View className="flex-1">
-                <Text variant="sheetTitle">{title}</Text>
-                {!!subtitle && <Text variant="meta">{subtitle}</Text>}
+            <GestureDetector gesture={swipeDown}>
+              <View collapsable={false}>
+                <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line" />
+                <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-2">
+                  <View className="flex-1">
+                    <Text variant="sheetTitle">{title}</Text>
+                    {!!subtitle && <Text variant="meta">{subtitle}</Text>}
+                  </View>
+                  <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
+                </View>
               </View>
-              <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
-            </View>
+            </GestureDetector>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{
