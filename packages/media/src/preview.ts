@@ -1,7 +1,7 @@
 import type { Size } from '@photovideo/domain'
 import type { Sharp } from 'sharp'
 import { openFrame } from './video/decodeFrames'
-import type { VideoProbe } from './video/probeVideo'
+import type { VideoFormat } from './video/probeVideo'
 
 const PREVIEW_SIDE = 1080
 
@@ -23,7 +23,7 @@ export async function writePreview(picture: Sharp, previewPath: string): Promise
 export async function writeVideoPreview(
   path: string,
   previewPath: string,
-  { probe, signal }: { probe: VideoProbe; signal?: AbortSignal }
+  { probe, signal }: { probe: VideoFormat; signal?: AbortSignal }
 ): Promise<void> {
   const size = shrinkToFit(probe, PREVIEW_SIDE)
   await writePreview(await openFrame(path, { size, probe, signal }), previewPath)

@@ -1,8 +1,18 @@
-import { openPicture, probeVideo, writePreview, writeVideoPreview } from '@photovideo/media'
+import {
+  FINAL_COLOUR,
+  openPicture,
+  probeVideo,
+  writePreview,
+  writeVideoPreview
+} from '@photovideo/media'
 import { readResult } from './limited/modelCalls'
 import type { MadeFile } from './modes/recipe'
 import { badResult, type Production } from './production'
-import type { FinishedFile } from './work'
+import type { FinishedFile, Work } from './work'
+
+function keepsItsPicture({ mode }: Work): boolean {
+  return mode === 'audio'
+}
 
 async function checkPicture(path: string, thumbnailPath: string): Promise<FinishedFile> {
   const picture = await openPicture(path)
@@ -13,17 +23,24 @@ async function checkPicture(path: string, thumbnailPath: string): Promise<Finish
 }
 
 async function checkVideo(
-  { work, signal }: Production,
+  { work, size, signal }: Production,
   { path, seconds }: MadeFile,
   thumbnailPath: string
 ): Promise<FinishedFile> {
-  const probe = await probeVideo(path, signal)
+  // A picture of our own making has a known format, so its thumbnail need not wait for the probe.
+  const probing = probeVideo(path, signal)
+  const format = keepsItsPicture(work)
+    ? await probing
+    : { ...size, colour: FINAL_COLOUR, lastFrameSec: 0 }
+  const [probe] = await Promise.all([
+    probing,
+    writeVideoPreview(path, thumbnailPath, { probe: format, signal })
+  ])
   const { width, height, durationSec, hasAudio } = probe
   if (!(Math.abs(durationSec - seconds!) <= 1 / probe.fps)) {
     throw badResult(`${durationSec.toFixed(2)} s of video instead of ${seconds!.toFixed(2)} s`)
   }
   if (work.withAudio && !hasAudio) throw badResult('a video with no sound')
-  await writeVideoPreview(path, thumbnailPath, { probe, signal })
   const fps = Math.round(probe.fps)
   return { kind: 'video', path, thumbnailPath, width, height, durationSec, fps, hasAudio }
 }
@@ -37,8 +54,7 @@ export async function checkResult(production: Production, made: MadeFile): Promi
       : checkVideo(production, made, thumbnailPath)
   )
   const { width, height } = production.size
-  const keepsItsPicture = production.work.mode === 'audio'
-  if (!keepsItsPicture && (file.width !== width || file.height !== height)) {
+  if (!keepsItsPicture(production.work) && (file.width !== width || file.height !== height)) {
     throw badResult(`a picture of ${file.width}×${file.height} instead of ${width}×${height}`)
   }
   return file

@@ -2,7 +2,7 @@ import type { Size } from '@photovideo/domain'
 import sharp, { type Sharp } from 'sharp'
 import { startTool, type ToolOptions } from '../ffmpeg/startTool'
 import { frameBytes, type PixelFormat } from './openEncoder'
-import { READ_TIME_LIMIT_MS, probeVideo, type VideoProbe } from './probeVideo'
+import { READ_TIME_LIMIT_MS, probeVideo, type VideoFormat } from './probeVideo'
 import { VIDEO_TO_RGB, normaliseVideoFilter, videoInputArgs, type VideoShape } from './videoInput'
 
 export interface DecodeOptions extends VideoShape, ToolOptions {
@@ -11,7 +11,7 @@ export interface DecodeOptions extends VideoShape, ToolOptions {
   /** Fails on damage that a player would paint over. */
   strict?: boolean
   /** Saves reading the file twice. */
-  probe?: VideoProbe
+  probe?: VideoFormat
 }
 
 /** The frames that ffmpeg makes from these arguments, each in memory of its own. */
@@ -48,6 +48,8 @@ export async function* decodeFrames(path: string, options: DecodeOptions): Async
   const filter = normaliseVideoFilter(options.probe ?? (await probeVideo(path, signal)), options)
   const args = [
     ...(options.strict ? ['-xerror'] : []),
+    // Threads decode ahead, which is wasted when only the first frame is wanted.
+    ...(frames === 1 && !startSec ? ['-threads', '1'] : []),
     ...(startSec ? ['-ss', startSec.toFixed(6)] : []),
     ...videoInputArgs(path),
     ...['-map', '0:V:0', '-vf', pixelFormat === 'rgb24' ? `${filter},${VIDEO_TO_RGB}` : filter],
@@ -60,7 +62,7 @@ export interface FrameOptions {
   size: Size
   /** The first frame from this time on; past the end, the last one. */
   atSec?: number
-  probe?: VideoProbe
+  probe?: VideoFormat
   signal?: AbortSignal
 }
 

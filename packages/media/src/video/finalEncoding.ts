@@ -1,8 +1,10 @@
 /**
  * Every finished picture has these settings, so that any two can be joined without encoding them
- * again: `stitchable` keeps x264 from tuning a file's headers to its content.
+ * again: `stitchable` keeps x264 from tuning a file's headers to its content. A fixed pattern of
+ * frame types spares it a search that takes a quarter of its time and gains little.
  */
-const X264 = ['-preset', 'superfast', '-crf', '20', '-x264-params', 'stitchable=1']
+const X264_PARAMS = 'stitchable=1:b-adapt=0:scenecut=0:weightp=0'
+const X264 = ['-preset', 'superfast', '-crf', '20', '-x264-params', X264_PARAMS]
 
 /** Divisible by every frame rate on offer, so that no frame's time is rounded. */
 const TICKS_PER_SECOND = '90000'
@@ -35,3 +37,5 @@ export function finalVideoArgs(options: { fps: number; keyframes?: readonly numb
 
 /** Picture codecs that an MP4 can hold as they are. */
 export const MP4_VIDEO_CODECS = ['h264', 'hevc', 'av1', 'vp9']
+
+export const FINAL_COLOUR = { matrix: 'bt709', tagged: true, fullRange: false, hdrTransfer: null }

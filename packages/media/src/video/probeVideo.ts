@@ -22,6 +22,9 @@ export interface VideoProbe extends Size {
   audio: { index: number; codec: string } | null
 }
 
+/** What decoding needs to know of a video. */
+export type VideoFormat = Pick<VideoProbe, 'width' | 'height' | 'colour' | 'lastFrameSec'>
+
 interface Stream {
   index: number
   codec_type?: string

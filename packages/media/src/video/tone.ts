@@ -3,14 +3,14 @@ import sharp, { type Sharp } from 'sharp'
 import { readTool } from '../ffmpeg/runFfmpeg'
 import { VIDEO_TO_RGB } from './videoInput'
 
-/** A yuv420p frame's mean brightness above black, and its mean colour. */
+/** A yuv420p frame's mean brightness above black, and its mean colour from grey. */
 export interface Tone {
   luma: number
   blue: number
   red: number
 }
 
-/** Luma is scaled, so that black stays black; colour is shifted. */
+/** Light is scaled, so that black stays black, and then colour is shifted. */
 export interface ToneChange {
   gain: number
   blue: number
@@ -20,6 +20,7 @@ export interface ToneChange {
 export const NO_TONE_CHANGE: ToneChange = { gain: 1, blue: 0, red: 0 }
 
 const BLACK = 16
+const GREY = 128
 /** Beyond these, a difference is the scene's own and not a model's drift. */
 const LARGEST_DRIFT = { gain: 1.3, colour: 12 }
 
@@ -40,14 +41,15 @@ function mean(plane: Buffer): number {
 
 export function measureTone(frame: Buffer): Tone {
   const [luma, blue, red] = planesOf(frame)
-  return { luma: Math.max(1, mean(luma) - BLACK), blue: mean(blue), red: mean(red) }
+  return { luma: Math.max(1, mean(luma) - BLACK), blue: mean(blue) - GREY, red: mean(red) - GREY }
 }
 
 /** What takes one tone to the other; null if they are too far apart for it to be drift. */
 export function undoDrift(from: Tone, to: Tone): ToneChange | null {
-  const change = { gain: to.luma / from.luma, blue: to.blue - from.blue, red: to.red - from.red }
+  const gain = to.luma / from.luma
+  const change = { gain, blue: to.blue - from.blue * gain, red: to.red - from.red * gain }
   const small =
-    Math.max(change.gain, 1 / change.gain) <= LARGEST_DRIFT.gain &&
+    Math.max(gain, 1 / gain) <= LARGEST_DRIFT.gain &&
     Math.hypot(change.blue, change.red) <= LARGEST_DRIFT.colour
   return small ? change : null
 }
@@ -67,8 +69,8 @@ function remap(plane: Buffer, level: (value: number) => number): void {
 export function changeTone(frame: Buffer, change: ToneChange): Buffer {
   const [luma, blue, red] = planesOf(frame)
   remap(luma, (value) => BLACK + (value - BLACK) * change.gain)
-  remap(blue, (value) => value + change.blue)
-  remap(red, (value) => value + change.red)
+  remap(blue, (value) => GREY + (value - GREY) * change.gain + change.blue)
+  remap(red, (value) => GREY + (value - GREY) * change.gain + change.red)
   return frame
 }
 

@@ -1,6 +1,6 @@
 import type { Size } from '@photovideo/domain'
 import { fileArg } from '../ffmpeg/runFfmpeg'
-import type { VideoProbe } from './probeVideo'
+import type { VideoFormat } from './probeVideo'
 
 /** Formats that hold their own media. Playlists and the like, which name other files, are absent. */
 const CONTAINERS = 'mov,matroska,avi,mpegts,mpeg,flv,asf,ogg,gif,apng,wav,flac,mp3,aac'
@@ -31,7 +31,7 @@ function cropToShape(source: Size, target: Size): string[] {
   return [`crop=iw*${Math.min(1, relative)}:ih*${Math.min(1, 1 / relative)}`]
 }
 
-function toStandardColour({ colour }: VideoProbe, { width, height }: Size): string[] {
+function toStandardColour({ colour }: VideoFormat, { width, height }: Size): string[] {
   const resize = `scale=${width}:${height}:${EXACT_SCALING}`
   if (!colour.hdrTransfer) {
     const from = `in_color_matrix=${colour.matrix}:in_range=${colour.fullRange ? 'pc' : 'tv'}`
@@ -52,7 +52,10 @@ function toStandardColour({ colour }: VideoProbe, { width, height }: Size): stri
  * A filter chain from any accepted video to upright, square-pixel, 8-bit BT.709 at a constant
  * rate. It fills `size` by cropping, never by stretching. ffmpeg applies the rotation before it.
  */
-export function normaliseVideoFilter(probe: VideoProbe, { size, fps, frames }: VideoShape): string {
+export function normaliseVideoFilter(
+  probe: VideoFormat,
+  { size, fps, frames }: VideoShape
+): string {
   return [
     ...(frames ? ['tpad=stop=-1:stop_mode=clone'] : []),
     ...(fps ? [`fps=${fps}:start_time=0`] : []),

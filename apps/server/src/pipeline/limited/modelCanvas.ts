@@ -30,10 +30,11 @@ function chooseListed(wanted: Size, sizes: readonly Size[]): Size {
   return fitting.find((size) => pixels(windowIn(size, wanted)) >= pixels(wanted)) ?? fitting.at(-1)!
 }
 
-/** The size that keeps the most detail; of those, the smallest. */
+/** The size that keeps the most detail for the least padding. */
 function chooseFree(wanted: Size, { maxPixels, sideMultiple }: ClipLimits): Size {
   const step = sideMultiple % 2 === 0 ? sideMultiple : sideMultiple * 2
-  const detail = (size: Size): number => Math.min(pixels(windowIn(size, wanted)), pixels(wanted))
+  const merit = (size: Size): number =>
+    Math.min(pixels(windowIn(size, wanted)), pixels(wanted)) ** 2 / pixels(size)
   let best = { width: step, height: step }
   for (let height = step; height < wanted.height + step; height += step) {
     const steps = (height * wanted.width) / wanted.height / step
@@ -41,7 +42,7 @@ function chooseFree(wanted: Size, { maxPixels, sideMultiple }: ClipLimits): Size
     for (const across of [Math.floor(steps), Math.ceil(steps), Math.ceil(wanted.width / step)]) {
       const size = { width: Math.max(1, Math.min(across, most)) * step, height }
       if (pixels(size) > maxPixels) continue
-      if ((detail(size) - detail(best) || pixels(best) - pixels(size)) > 0) best = size
+      if (merit(size) > merit(best)) best = size
     }
   }
   return best

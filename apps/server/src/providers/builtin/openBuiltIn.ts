@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os'
 import { BUILT_IN_MODELS, type BuiltInId } from '@photovideo/domain'
-import { analysePhoto, prepareDepth } from '@photovideo/engine'
+import { analysePhoto, prepareDepth, prepareRenderer } from '@photovideo/engine'
 import type { StudioParts } from '../assembleStudio'
 import type { Offer, Provider } from '../provider'
 import { MAKERS } from './makers'
@@ -9,7 +9,7 @@ import { MAKERS } from './makers'
 const CONCURRENCY = Math.max(2, Math.floor(availableParallelism() / 4))
 
 export async function openBuiltIn(): Promise<StudioParts> {
-  const depth = await prepareDepth()
+  const [depth] = await Promise.all([prepareDepth(), prepareRenderer()])
   const offers = BUILT_IN_MODELS.flatMap((model): Offer[] => {
     const maker = MAKERS[model.id as BuiltInId]
     if (!maker) return []
