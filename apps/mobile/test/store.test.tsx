@@ -11,11 +11,11 @@ test('a cancelled purchase changes nothing; one made offline or unanswered is gr
   const account = await accountOf(app, server)
   await app.tap('40 credits, open Store')
   await app.see('Test purchases')
-  await app.tap('Buy 500 credits')
+  await app.tap(/^Buy 500 credits/)
   await app.tap('Cancel')
 
   setConnected(false)
-  await app.tap('Buy 100 credits')
+  await app.tap(/^Buy 100 credits/)
   await app.tap('Confirm')
   await app.see('Purchase pending')
   expect((await account.wallet()).credits).toBe(40)
