@@ -58,11 +58,12 @@ export const LOOKS = {
 } as const satisfies Record<string, LookRecipe>
 export type Look = keyof typeof LOOKS
 
+/** Each has the light that goes with it, which is applied before the look. */
 export const ATMOSPHERES = {
-  fog: { label: 'Fog' },
-  rain: { label: 'Rain' },
-  snow: { label: 'Snow' }
-} as const
+  fog: { label: 'Fog', grade: {} },
+  rain: { label: 'Rain', grade: { brightness: -0.08, saturation: -0.18, fade: 0.05 } },
+  snow: { label: 'Snow', grade: { brightness: -0.03, saturation: -0.15, fade: 0.08 } }
+} as const satisfies Record<string, { label: string; grade: Grade }>
 export type Atmosphere = keyof typeof ATMOSPHERES
 
 /** BT.709's shares of red, green and blue in brightness. */

@@ -1,5 +1,5 @@
 import { clamp01, scatter } from '../render/numbers'
-import { CELL, type Grid, type Weather } from '../render/recipe'
+import { CELL, NO_CHROMA, type Grid, type Weather } from '../render/recipe'
 
 export interface Surface {
   luma: Uint8Array
@@ -50,6 +50,10 @@ function visibility({ nearness, grid }: Surface, particle: Particle, x: number, 
   return clamp01((particle.nearness - upper - (lower - upper) * (row - (row | 0))) / CLEARANCE)
 }
 
+function whiten(plane: Uint8Array, at: number, white: number, share: number): void {
+  plane[at] = (plane[at]! + (white - plane[at]!) * share + 0.5) | 0
+}
+
 function drawStreak(surface: Surface, particle: Particle): void {
   const { luma, grid } = surface
   const { unit, nearness } = particle
@@ -58,16 +62,19 @@ function drawStreak(surface: Surface, particle: Particle): void {
   const reach = Math.max(1, thickness)
   const opacity = particle.opacity * (0.45 + 0.2 * nearness) * Math.sqrt(thickness / reach)
   const stride = grid.columns * CELL
-  const end = Math.min(grid.size.height, particle.y + length)
-  for (let y = Math.max(0, Math.ceil(particle.y)); y < end; y++) {
-    const along = (y - particle.y) / length
+  const top = Math.max(0, Math.ceil(particle.y) | 0)
+  const end = Math.min(grid.size.height, Math.ceil(particle.y + length))
+  const [perRow, perColumn] = [1 / length, 1 / reach]
+  let seen = 0
+  for (let y = top; y < end; y++) {
+    const along = (y - particle.y) * perRow
     const centre = particle.x + (y - particle.y) * RAIN_SLANT
-    const shown = opacity * 4 * along * (1 - along) * visibility(surface, particle, centre, y)
-    const right = Math.min(grid.size.width, centre + reach)
-    for (let x = Math.max(0, Math.ceil(centre - reach)); x < right; x++) {
-      const at = y * stride + x
-      const share = shown * (1 - Math.abs(x - centre) / reach)
-      luma[at] = luma[at]! + (RAIN_LUMA - luma[at]!) * share + 0.5
+    if ((y - top) % CELL === 0) seen = 4 * opacity * visibility(surface, particle, centre, y)
+    if (seen === 0) continue
+    const shown = seen * along * (1 - along)
+    const right = Math.min(grid.size.width, Math.ceil(centre + reach) | 0)
+    for (let x = Math.max(0, Math.ceil(centre - reach) | 0); x < right; x++) {
+      whiten(luma, y * stride + x, RAIN_LUMA, shown * (1 - Math.abs(x - centre) * perColumn))
     }
   }
 }
@@ -82,24 +89,23 @@ function drawFlake(surface: Surface, particle: Particle): void {
   const stride = grid.columns * CELL
   const bottom = Math.min(grid.size.height, particle.y + radius)
   const right = Math.min(grid.size.width, particle.x + radius)
-  for (let y = Math.max(0, Math.ceil(particle.y - radius)); y < bottom; y++) {
-    for (let x = Math.max(0, Math.ceil(particle.x - radius)); x < right; x++) {
+  for (let y = Math.max(0, Math.ceil(particle.y - radius) | 0); y < bottom; y++) {
+    for (let x = Math.max(0, Math.ceil(particle.x - radius) | 0); x < right; x++) {
       const inside = 1 - ((x - particle.x) ** 2 + (y - particle.y) ** 2) / (radius * radius)
       if (inside <= 0) continue
       const share = shown * inside * inside * (3 - 2 * inside)
-      const at = y * stride + x
-      luma[at] = luma[at]! + (SNOW_LUMA - luma[at]!) * share + 0.5
+      whiten(luma, y * stride + x, SNOW_LUMA, share)
       if ((x | y) & 1) continue
       const pair = (y >> 1) * stride + x
-      chroma[pair] = chroma[pair]! + (128 - chroma[pair]!) * share + 0.5
-      chroma[pair + 1] = chroma[pair + 1]! + (128 - chroma[pair + 1]!) * share + 0.5
+      whiten(chroma, pair, NO_CHROMA, share)
+      whiten(chroma, pair + 1, NO_CHROMA, share)
     }
   }
 }
 
 const FALLS: Partial<Record<Weather['kind'], Fall>> = {
-  rain: { count: 800, speed: 2, slant: RAIN_SLANT, sway: 0, draw: drawStreak },
-  snow: { count: 1100, speed: 0.17, slant: 0.2, sway: 0.014, draw: drawFlake }
+  rain: { count: 600, speed: 2, slant: RAIN_SLANT, sway: 0, draw: drawStreak },
+  snow: { count: 900, speed: 0.17, slant: 0.2, sway: 0.014, draw: drawFlake }
 }
 
 /** From -0.5 - OFFSTAGE to 0.5 + OFFSTAGE. */
@@ -115,21 +121,22 @@ export function drawPrecipitation(surface: Surface, weather: Weather): void {
   const { width, height } = surface.grid.size
   const { seed, seconds, view, strength } = weather
   const unit = Math.sqrt(width * height)
+  const random = (index: number, which: number): number =>
+    scatter(seed, index * RANDOMS_EACH + which)
   for (let index = 0; index < fall.count; index++) {
-    const random = (which: number): number => scatter(seed, index * RANDOMS_EACH + which)
     // Most are far away; a few pass in front of everything.
-    const nearness = 0.15 + random(0) ** 1.7
-    const fallen = fall.speed * (0.3 + 0.7 * nearness) * (0.85 + 0.3 * random(1)) * seconds
-    const swayed = fall.sway * nearness * Math.sin(seconds * (1 + random(1)) + index)
+    const nearness = 0.15 + random(index, 0) ** 1.7
+    const fallen = fall.speed * (0.3 + 0.7 * nearness) * (0.85 + 0.3 * random(index, 1)) * seconds
+    const swayed = fall.sway * nearness * Math.sin(seconds * (1 + random(index, 1)) + index)
     const k = nearness - 0.5
     const u = ((fallen * fall.slant + swayed) * unit) / width - view.x - view.shiftX * k
     const v = (fallen * unit) / height - view.y - view.shiftY * k
     const spread = 1 / (1 - view.dolly * k)
     fall.draw(surface, {
-      x: (0.5 + wrap(u + random(2) * (1 + 2 * OFFSTAGE)) * spread) * width,
-      y: (0.5 + wrap(v + random(3) * (1 + 2 * OFFSTAGE)) * spread) * height,
+      x: (0.5 + wrap(u + random(index, 2) * (1 + 2 * OFFSTAGE)) * spread) * width,
+      y: (0.5 + wrap(v + random(index, 3) * (1 + 2 * OFFSTAGE)) * spread) * height,
       nearness,
-      opacity: strength * (0.6 + 0.35 * random(4)),
+      opacity: strength * (0.6 + 0.35 * random(index, 4)),
       unit
     })
   }

@@ -1,5 +1,7 @@
 import {
+  ATMOSPHERES,
   LOOKS,
+  gradeMatrix,
   lookMatrix,
   regionSeen,
   vignetteAt,
@@ -10,7 +12,7 @@ import {
   type Size
 } from '@photovideo/domain'
 import { frameBytes, openEncoder, type Encoder } from '@photovideo/media'
-import { onVideo } from '../looks/videoColour'
+import { compose, onVideo } from '../looks/videoColour'
 import { filterWeights } from './filterWeights'
 import type { Address } from './kernels'
 import {
@@ -97,6 +99,7 @@ function recipesFor(
 ): (frame: number) => FrameRecipe {
   const { take, entering, brightness, startSec = 0 } = script
   const { look, atmosphere } = script.direction
+  const light = atmosphere ? ATMOSPHERES[atmosphere].grade : {}
   const amount = look ? LOOKS[look].vignette : 0
   const shape = amount ? bench.store(vignetteShape(grid)) : 0
   return (frame) => {
@@ -110,7 +113,7 @@ function recipesFor(
       },
       weather: atmosphere && { ...moment, kind: atmosphere, seed, brightness },
       vignette: shape ? { shape, amount: amount * strength } : undefined,
-      grade: onVideo(lookMatrix(look, strength))
+      grade: onVideo(compose(lookMatrix(look, strength), gradeMatrix(light, strength)))
     }
   }
 }

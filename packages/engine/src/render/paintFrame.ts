@@ -1,14 +1,12 @@
-import { fillHaze, hazeLuma } from '../looks/haze'
+import { fillFog, fogLuma } from '../looks/fog'
 import { drawPrecipitation } from '../looks/precipitation'
 import { fillReveal } from '../passage/reveal'
 import type { Address, Easel } from './kernels'
 import { paintLayer } from './paintLayer'
-import { CELL, type Canvas, type FrameOrder } from './recipe'
+import { CELL, NO_CHROMA, type Canvas, type FrameOrder } from './recipe'
 
 const BLACK = 16
 const WHITE = 235
-const NO_CHROMA = 128
-
 /** Moves the first canvas toward another, or toward a grey of the given luma. */
 function blend(
   { kernels }: Easel,
@@ -47,9 +45,10 @@ export function paintFrame(easel: Easel, order: FrameOrder): void {
     fillReveal(nodes(scratch.mask), grid, leaving, arriving, entering.progress)
     blend(easel, order, scratch.canvases[1]!, scratch.mask, 1)
   }
-  if (weather) {
-    fillHaze(nodes(scratch.mask), nearness, grid, weather)
-    blend(easel, order, hazeLuma(weather), scratch.mask, weather.strength)
+  if (weather?.kind === 'fog') {
+    fillFog(nodes(scratch.mask), nearness, grid, weather)
+    blend(easel, order, fogLuma(weather), scratch.mask, weather.strength)
+  } else if (weather) {
     const { luma, chroma } = scratch.canvases[0]!
     const planes = {
       luma: new Uint8Array(easel.buffer, luma, chroma - luma),

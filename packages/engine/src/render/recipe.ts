@@ -5,6 +5,8 @@ import type { Address } from './kernels'
 /** The side of a cell of the motion grid, in pixels, as in `assembly/cells.ts`. */
 export const CELL = 8
 
+export const NO_CHROMA = 128
+
 /** The frame's cells' corners. Columns are a multiple of 4, so some lie past its right edge. */
 export interface Grid {
   size: Size

@@ -1,19 +1,15 @@
-import type { Atmosphere } from '@photovideo/domain'
 import { scatter } from '../render/numbers'
 import { CELL, type Grid, type Weather } from '../render/recipe'
 
 /** How much of the furthest surface is hidden, and how much that varies from bank to bank. */
-const HAZE: Record<Atmosphere, { density: number; banks: number }> = {
-  fog: { density: 0.7, banks: 0.3 },
-  rain: { density: 0.24, banks: 0.2 },
-  snow: { density: 0.26, banks: 0.2 }
-}
+const DENSITY = 0.7
+const BANKS = 0.48
 /** The share of that density that lies even before the nearest surface. */
 const FOREGROUND = 0.1
 const WAVES = 4
 
-export function hazeLuma({ kind, brightness }: Weather): number {
-  return Math.round(Math.min(222, (kind === 'rain' ? 40 : 115) + brightness * 0.8))
+export function fogLuma({ brightness }: Weather): number {
+  return Math.round(Math.min(222, 115 + brightness * 0.8))
 }
 
 /** Long, low waves that drift at their own speeds, as tables of sines across and down. */
@@ -37,15 +33,14 @@ function bankTables(grid: Grid, { seed, seconds, view }: Weather): [Float32Array
 }
 
 /** How much of each node is hidden: more with distance, in banks that drift. */
-export function fillHaze(
+export function fillFog(
   mask: Float32Array,
   nearness: Float32Array,
   grid: Grid,
   weather: Weather
 ): void {
-  const { density, banks } = HAZE[weather.kind]
   const [across, down] = bankTables(grid, weather)
-  const swing = (banks * 1.6) / WAVES
+  const swing = BANKS / WAVES
   for (let row = 0, node = 0; row < grid.rows; row++) {
     const [s0, c0, s1, c1, s2, c2, s3, c3] = down.subarray(row * WAVES * 2)
     for (let at = 0; at < across.length; at += WAVES * 2, node++) {
@@ -60,7 +55,7 @@ export function fillHaze(
         across[at + 7]! * s3!
       const distance = 1 - nearness[node]!
       const depth = FOREGROUND + (1 - FOREGROUND) * distance * (0.4 + 0.6 * distance)
-      mask[node] = density * depth * (1 + swing * waves)
+      mask[node] = DENSITY * depth * (1 + swing * waves)
     }
   }
 }
