@@ -24,7 +24,7 @@ export const PRESETS: Record<Mode, Preset[]> = {
   }),
   textToVideo: presets({
     'Beach cat': 'A cat on a beach at sunset, slow push in',
-    'Snowy forest': 'A fox in a forest in the snow, pan right',
+    'Snowy forest': 'A deer in a forest in the snow, pan right',
     'City night': 'A taxi in a city at night in the rain, pan left',
     Mountains: 'An eagle over the mountains at sunrise, pull out',
     Desert: 'A camel in the desert, warm, orbit right'

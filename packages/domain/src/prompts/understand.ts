@@ -1,6 +1,9 @@
 import type { Model } from '../api/model'
 import { BUILT_IN, type BuiltInId } from '../builtInModels'
 import type { Order } from '../order'
+import { understandPaperScene } from '../paper/understandPaperScene'
+import { understandMusicBed, withSoundLabels } from './moods'
+import { understandRecolour } from './recolouring'
 import { understandRetouch } from './edits'
 import { understandCamera, understandCarryOn, understandPassage } from './understandCamera'
 import { understandPuppet } from './understandPuppet'
@@ -17,12 +20,20 @@ export interface Understanding {
 
 const FLAT = { parallax: false }
 
+function understandFlatPicture(order: Order): Understanding {
+  if (order.mode === 'textToVideo') return understandPaperScene(order, FLAT)
+  if (order.mode === 'transition') return understandPassage(order, FLAT)
+  return understandCamera(order, FLAT)
+}
+
 const READERS: Partial<Record<BuiltInId, (order: Order) => Understanding>> = {
   [BUILT_IN.depthCamera]: (order) => understandCamera(order),
   [BUILT_IN.panZoom]: (order) => understandCamera(order, FLAT),
   [BUILT_IN.depthPassage]: (order) => understandPassage(order),
-  [BUILT_IN.quickSound]: (order) =>
-    order.mode === 'transition' ? understandPassage(order, FLAT) : understandCamera(order, FLAT),
+  [BUILT_IN.quickSound]: (order) => withSoundLabels(understandFlatPicture(order), order),
+  [BUILT_IN.paperScene]: (order) => understandPaperScene(order),
+  [BUILT_IN.recolour]: understandRecolour,
+  [BUILT_IN.musicBed]: understandMusicBed,
   [BUILT_IN.collage]: (order) => understandCamera(order),
   [BUILT_IN.puppet]: understandPuppet,
   [BUILT_IN.retouch]: understandRetouch,
