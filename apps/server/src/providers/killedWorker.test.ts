@@ -23,7 +23,7 @@ function shotOf({ prompt }: FakeJob) {
 async function serve(dataDir: string, modelsFile: string) {
   const args = ['serve', '--port', '0', '--data-dir', dataDir, '--models', modelsFile]
   const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
-    env: { ...process.env, ...KEY_ENV, DATABASE_URL: undefined },
+    env: { ...process.env, ...KEY_ENV, DATABASE_URL: undefined, PHOTOVIDEO_LOG_LEVEL: 'warn' },
     stdio: ['ignore', 'pipe', 'inherit']
   })
   const exited = once(child, 'exit')

@@ -11,8 +11,10 @@ import {
   contentBlocked,
   isPassing,
   isRefusal,
-  providerFailed
+  providerFailed,
+  wasTurnedAway
 } from '../remote/failures'
+import { retrying } from '../remote/retrying'
 import { filesBySlot, seedOf } from '../remote/slots'
 import { ComfyApi, type PromptState, type StoredFile } from './comfyApi'
 import { LiveEvents } from './liveEvents'
@@ -102,7 +104,7 @@ export async function runPrompt(
     for (const upload of uploads) await api.write(upload.stored, await openAsBlob(upload.path))
     await events.connect()
     try {
-      await api.submit(id, graph)
+      await retrying(() => api.submit(id, graph), signal, wasTurnedAway)
     } catch (error) {
       if (!isPassing(error)) throw describeRejection(error)
       // It may have arrived all the same, which the queue and the history will show.

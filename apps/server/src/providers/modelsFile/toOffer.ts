@@ -51,7 +51,7 @@ export function toOffer(settings: ModelSettings, abilities: Abilities): Offer {
   const limits: Model['limits'] = {}
   for (const mode of modes) {
     const { inputs, length } = MODE_DESCRIPTORS[mode]
-    const isOneClip = mode === 'audio' || (length.from === 'choice' && !abilities.continues(mode))
+    const isOneClip = length.from === 'choice' && !abilities.continues(mode)
     const takesReferences = inputs.some(({ role }) => role === 'reference')
     if (!isOneClip && !takesReferences) continue
     limits[mode] = {

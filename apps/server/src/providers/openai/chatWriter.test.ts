@@ -1,9 +1,10 @@
 import { enhancePrompt, planShots } from '@photovideo/domain'
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest'
-import { openStudio } from '../openStudio'
+import { assembleStudio } from '../assembleStudio'
+import { openConfiguredProviders } from '../openConfiguredProviders'
 import type { Studio } from '../studio'
 import { FakeOpenAi } from '../testing/fakeOpenAi'
-import { SECRET_KEY } from '../testing/fakeServer'
+import { KEY_ENV } from '../testing/fixtures'
 import { useFixtures } from '../testing/remoteRig'
 
 const fixtures = useFixtures()
@@ -16,9 +17,9 @@ function planOf(...lengths: number[]) {
 }
 
 beforeAll(async () => {
-  vi.stubEnv('TEST_PROVIDER_KEY', SECRET_KEY)
   const modelsFile = fixtures.modelsFile(await server.listen(), { provider: { chatModel: 'chat' } })
-  studio = await openStudio({ modelsFile })
+  const configured = await openConfiguredProviders(modelsFile, { env: KEY_ENV })
+  studio = assembleStudio({ ...configured, analysePhoto: vi.fn() })
 })
 
 afterAll(async () => {

@@ -30,13 +30,18 @@ export async function watchHealth(
   let faultOf: Health['faultOf']
   let timer: NodeJS.Timeout | undefined
   let isStopped = false
+  let answeredLast = false
 
   async function check(): Promise<void> {
+    const signal = AbortSignal.timeout(CHECK_TIMEOUT_MS)
     try {
-      const faults = await adapter.findFaults(AbortSignal.timeout(CHECK_TIMEOUT_MS))
+      const faults = await adapter.findFaults(signal)
       faultOf = (modelId) => faults.get(modelId)
+      answeredLast = true
     } catch (error) {
-      faultOf = () => describeServerFault(error, settings)
+      // A server that is loading weights stalls for a while, so one slow answer is forgiven.
+      if (!(signal.aborted && answeredLast)) faultOf = () => describeServerFault(error, settings)
+      answeredLast = false
     }
     if (!isStopped) timer = setTimeout(check, intervalMs).unref()
   }
