@@ -1,5 +1,6 @@
 import type { Shot } from '../api/job'
 import { askedFor, mentionFinder, withoutDirection, type Mention } from '../prompts/direction'
+import { MANNER_WORDS } from '../prompts/enhance'
 import { FIGURE_PHRASES, FIGURES, type Figure } from './figures'
 
 const SETTING_PHRASES = {
@@ -84,7 +85,9 @@ function wordsOutside(text: string, used: Mention<string>[]): string[] {
   const words = [...withoutDirection(text).matchAll(/\p{L}[\p{L}\p{M}'’]*/gu)]
     .filter(({ index }) => used.every(({ start, end }) => index < start || index >= end))
     .map(([word]) => word.toLowerCase())
-  return [...new Set(words)].filter((word) => !SMALL_WORDS.has(word))
+  return [...new Set(words)].filter(
+    (word) => !SMALL_WORDS.has(word) && !MANNER_WORDS.includes(word)
+  )
 }
 
 /** One world for the whole film: what any of its shots names is there in all of them. */

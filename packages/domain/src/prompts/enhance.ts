@@ -56,6 +56,13 @@ function cameraLightAndMood(prompt: string): string[] {
   ]
 }
 
+/** What Enhance adds to a scene describes its manner, so none of it is a thing to draw. */
+export const MANNER_WORDS = [
+  ...Object.values(TREATMENTS).map(({ mood }) => mood),
+  ...cameraLightAndMood('slow pan, warm, fog'),
+  ...cameraLightAndMood('')
+].flatMap((phrase) => phrase.split(' '))
+
 /** Modes that change the user's own footage gain no move or look that was not asked for. */
 const ADDITIONS: Record<Mode, (prompt: string) => string[]> = {
   photoToVideo: cameraLightAndMood,
