@@ -1,12 +1,16 @@
 import { effectivePrompt, type Model, type ShotDraft, type ShotSetting } from '@photovideo/domain'
 import { useMemo, useRef, useState, type ReactElement } from 'react'
-import { View, type LayoutChangeEvent } from 'react-native'
+import { Dimensions, View, type LayoutChangeEvent } from 'react-native'
 import { Group } from '@/components/ui/Card'
 import { SwitchRow } from '@/components/ui/SwitchRow'
 import { useCanvases } from './canvas/useCanvases'
 import { PlanWorkbench } from './panels/PlanWorkbench'
 import { useSettled } from './state/useSettled'
 import type { LocatedPhoto } from './state/useShotPhoto'
+
+/** Under this height, the switch scrolls away to leave room for both the preview and the strip. */
+const SHORT_SCREEN = 700
+const SWITCH_HEIGHT = 66
 
 interface ShotPlannerProps {
   order: ShotSetting['order']
@@ -27,7 +31,8 @@ export function ShotPlanner({
   photo,
   draft,
   scrollTo,
-  ...handlers
+  onChange,
+  onSecondsChange
 }: ShotPlannerProps): ReactElement {
   // Fetched before it is needed, so that the web build's preview also works once offline.
   useCanvases()
@@ -44,10 +49,19 @@ export function ShotPlanner({
     [mode, prompt, seconds, resolution, aspect, model, id, uri, width, height]
   )
 
+  // Not `memo`: inside one, React 19.2's effect events keep the values of the first render.
+  const workbench = useMemo(
+    () => (
+      <PlanWorkbench {...{ draft, setting, onChange, onSecondsChange }} showsOff={switchedOn} />
+    ),
+    [draft, setting, onChange, onSecondsChange, switchedOn]
+  )
+
   // The page can scroll to the plan only once that has made it long enough.
   const opening = useRef(false)
   function reveal({ nativeEvent }: LayoutChangeEvent): void {
-    if (opening.current) scrollTo(nativeEvent.layout.y)
+    const short = Dimensions.get('window').height < SHORT_SCREEN
+    if (opening.current) scrollTo(nativeEvent.layout.y + (short ? SWITCH_HEIGHT : -8))
     opening.current = false
   }
 
@@ -62,13 +76,11 @@ export function ShotPlanner({
           onChange={(on) => {
             setSwitchedOn(on)
             opening.current = on
-            handlers.onChange({ ...draft, on })
+            onChange({ ...draft, on })
           }}
         />
       </Group>
-      {draft.on && (
-        <PlanWorkbench {...handlers} draft={draft} setting={setting} showsOff={switchedOn} />
-      )}
+      {draft.on && workbench}
     </View>
   )
 }

@@ -50,8 +50,10 @@ function Tile({ film, scene, selected, motion, index, scale }: TileProps): React
     <Group transform={transform} zIndex={zIndex}>
       <RoundedRect rect={shape} color={colors.raised} />
       <Group clip={shape}>{frames && <Picture picture={frames} />}</Group>
-      {selected && (
-        <RoundedRect rect={shape} style="stroke" strokeWidth={2} color={colors.accent} />
+      {selected ? (
+        <RoundedRect rect={shape} style="stroke" strokeWidth={3} color={colors.accent} />
+      ) : (
+        <RoundedRect rect={shape} color="black" opacity={0.25} />
       )}
     </Group>
   )

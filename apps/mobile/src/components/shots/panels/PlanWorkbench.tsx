@@ -5,7 +5,7 @@ import {
   type PlanSource,
   type ShotDraft
 } from '@photovideo/domain'
-import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { Button } from '@/components/ui/Button'
@@ -36,7 +36,7 @@ interface PlanWorkbenchProps {
   onSecondsChange(seconds: number): void
 }
 
-export const PlanWorkbench = memo(function PlanWorkbench(props: PlanWorkbenchProps): ReactElement {
+export function PlanWorkbench(props: PlanWorkbenchProps): ReactElement {
   const { draft, setting, onChange, onSecondsChange } = props
   const editor = usePlanEditor(draft, setting, onChange)
   const { plan, selected } = editor
@@ -120,4 +120,4 @@ export const PlanWorkbench = memo(function PlanWorkbench(props: PlanWorkbenchPro
       </Sheet>
     </View>
   )
-})
+}

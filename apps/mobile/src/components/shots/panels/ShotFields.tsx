@@ -71,7 +71,7 @@ function LengthField({ plan, index, onCommand }: ShotFieldsProps): ReactElement 
   const change = (steps: number): void =>
     onCommand({ type: 'length', index, seconds: seconds + steps * LIMITS.shotSecondsStep })
   return (
-    <Field name="Length" hint="The other shots give or take the time, so the price stays the same.">
+    <Field name="Length" hint="Other shots give or take the time. Same price.">
       <View className="flex-row items-center justify-between rounded-lg bg-page p-[5px]">
         <IconButton
           variant="raised"

@@ -9,6 +9,7 @@ import { useLiveNumber } from '../state/useLiveNumber'
 import { useTileBox } from './tileBox'
 import type { StripMotion } from './useStripGestures'
 
+const NARROWEST_FOR_NUMBER = 24
 const NARROWEST_FOR_LENGTH = 56
 const EDIT_ACTIONS = [
   { name: 'longer', label: 'Make longer' },
@@ -69,21 +70,24 @@ export function ShotTile({
           onCommand?.(commandFor(nativeEvent.actionName, index, shot))
         }
         onPress={onPress}
-        className="flex-1 items-start overflow-hidden rounded-md p-1 active:bg-white/10"
+        className="flex-1 rounded-md active:bg-white/10"
+      />
+      <View
+        aria-hidden
+        className={`absolute left-1 top-1 rounded-sm px-1.5 py-px ${selected ? 'bg-accent' : 'bg-black/70'}`}
+        style={{ pointerEvents: 'none', opacity: seconds * scale < NARROWEST_FOR_NUMBER ? 0 : 1 }}
       >
-        <View className={`rounded-sm px-1.5 py-px ${selected ? 'bg-accent' : 'bg-black/70'}`}>
-          <Text
-            variant="tiny"
-            color={selected ? 'ink' : 'bright'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            selectable={false}
-            className="font-semibold"
-          >
-            {seconds * scale < NARROWEST_FOR_LENGTH ? index + 1 : `${index + 1} · ${seconds}s`}
-          </Text>
-        </View>
-      </Pressable>
+        <Text
+          variant="tiny"
+          color={selected ? 'ink' : 'bright'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          selectable={false}
+          className="font-semibold"
+        >
+          {seconds * scale < NARROWEST_FOR_LENGTH ? index + 1 : `${index + 1} · ${seconds}s`}
+        </Text>
+      </View>
     </Animated.View>
   )
 }

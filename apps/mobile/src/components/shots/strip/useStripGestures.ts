@@ -47,18 +47,26 @@ function restingMotion({ edges, shots }: Film): StripMotion {
   }
 }
 
+/** A browser follows the end of a drag with a click, which must not count as a tap. */
+function dragEnder(dragging: SharedValue<boolean>): () => void {
+  return () => void setTimeout(() => dragging.set(false))
+}
+
 function reorderGesture(
   { edges }: Film,
   { lifted, aside }: StripMotion,
   scale: number,
+  dragging: SharedValue<boolean>,
   onCommand: (command: PlanCommand) => void
 ): PanGesture {
+  const endDrag = dragEnder(dragging)
   return Gesture.Pan()
     .activateAfterLongPress(LONG_PRESS_MS)
     .hitSlop({ top: -RULER_HEIGHT })
     .onStart(({ x }) => {
       const index = shotIndexAt(edges, secondsAt(x, scale))
       lifted.set({ index, place: index, moved: 0 })
+      dragging.set(true)
       scheduleOnRN(thump)
     })
     .onUpdate(({ translationX }) => {
@@ -72,6 +80,7 @@ function reorderGesture(
       scheduleOnRN(tick)
     })
     .onEnd((_, released) => {
+      scheduleOnRN(endDrag)
       const drop = lifted.get()
       if (drop && released && drop.place !== drop.index) {
         scheduleOnRN(onCommand, { type: 'reorder', index: drop.index, to: drop.place })
@@ -90,19 +99,22 @@ export function useStripGestures(
   { onScrubStart, onScrubEnd, onCommand }: StripHandlers
 ): { motion: StripMotion; gesture: ComposedGesture; touchIsTap(): boolean } {
   const motion = useMemo(() => restingMotion(film), [film])
-  const touch = useSharedValue({ x: 0, y: 0, scrubs: false, dragged: false })
+  const touch = useSharedValue({ x: 0, y: 0, scrubs: false })
+  const dragging = useSharedValue(false)
   const { edges } = film
   const { held } = motion
   const total = filmSeconds(film)
 
+  const endDrag = dragEnder(dragging)
   const drag = Gesture.Pan()
     .activeOffsetX([-5, 5])
     .failOffsetY([-14, 14])
-    .onBegin(({ x, y }) => touch.set({ x, y, scrubs: false, dragged: false }))
+    .onBegin(({ x, y }) => touch.set({ x, y, scrubs: false }))
     .onStart(() => {
       const { x, y } = touch.get()
       const index = onCommand && y > RULER_HEIGHT ? boundaryNear(edges, x, scale) : 0
-      touch.set({ x, y, scrubs: index === 0, dragged: true })
+      touch.set({ x, y, scrubs: index === 0 })
+      dragging.set(true)
       if (index > 0) held.set({ index, from: edges[index]!, at: edges[index]! })
       else scheduleOnRN(onScrubStart)
     })
@@ -118,6 +130,7 @@ export function useStripGestures(
       scheduleOnRN(tick)
     })
     .onEnd((_, released) => {
+      scheduleOnRN(endDrag)
       const grip = held.get()
       if (touch.get().scrubs) scheduleOnRN(onScrubEnd, time.get())
       else if (grip && onCommand && released && grip.at !== grip.from) {
@@ -128,15 +141,10 @@ export function useStripGestures(
       }
     })
 
-  const reorder = onCommand ? [reorderGesture(film, motion, scale, onCommand)] : []
+  const reorder = onCommand && reorderGesture(film, motion, scale, dragging, onCommand)
   return {
     motion,
-    gesture: Gesture.Race(...reorder, drag),
-    // A browser sends a click at the end of a drag too.
-    touchIsTap() {
-      const { dragged } = touch.get()
-      touch.set({ ...touch.get(), dragged: false })
-      return !dragged && !motion.lifted.get()
-    }
+    gesture: reorder ? Gesture.Race(reorder, drag) : Gesture.Race(drag),
+    touchIsTap: () => !dragging.get()
   }
 }
