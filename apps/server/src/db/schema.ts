@@ -251,8 +251,8 @@ export const cleanups = pgTable('cleanups', {
   dueAt: timestamp(INSTANT).notNull()
 })
 
-export type WalletRow = typeof wallets.$inferSelect
-export type InstallRow = typeof installs.$inferSelect
-export type JobRow = typeof jobs.$inferSelect
-export type InputRow = typeof inputs.$inferSelect
-export type OutputRow = typeof outputs.$inferSelect
+export type WalletRecord = typeof wallets.$inferSelect
+export type InstallRecord = typeof installs.$inferSelect
+export type JobRecord = typeof jobs.$inferSelect
+export type InputRecord = typeof inputs.$inferSelect
+export type OutputRecord = typeof outputs.$inferSelect

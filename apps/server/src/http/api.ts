@@ -8,13 +8,13 @@ import type {
 } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
 import { z } from 'zod'
-import type { InstallRow } from '../db/schema'
+import type { InstallRecord } from '../db/schema'
 import { MINUTE } from '../time'
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** The caller, on every route whose schema does not say `OPEN`. */
-    install: InstallRow
+    install: InstallRecord
   }
 }
 

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto'
 import type { Install, NewInstall } from '@photovideo/domain'
 import { eq, sql } from 'drizzle-orm'
 import { onlyRow, type Db } from '../db/database'
-import { installs, type InstallRow } from '../db/schema'
+import { installs, type InstallRecord } from '../db/schema'
 import { openWallet } from '../wallet/wallets'
 
 function hashToken(token: string): string {
@@ -18,7 +18,7 @@ export async function registerInstall(db: Db, request: NewInstall): Promise<Inst
   })
 }
 
-export async function findInstall(db: Db, token: string): Promise<InstallRow | undefined> {
+export async function findInstall(db: Db, token: string): Promise<InstallRecord | undefined> {
   const [install] = await db
     .select()
     .from(installs)
@@ -29,7 +29,7 @@ export async function findInstall(db: Db, token: string): Promise<InstallRow | u
 /** A transaction that holds one install's lock, and the feed position of what it changes. */
 export interface Change {
   tx: Db
-  install: InstallRow
+  install: InstallRecord
   position: number
 }
 

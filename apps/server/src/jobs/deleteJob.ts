@@ -7,7 +7,7 @@ import { changeInstall } from '../installs/installs'
 import type { Services } from '../services'
 import { bookCleanup } from '../storage/cleanups'
 import { removePath } from '../storage/jobFiles'
-import { findJobRow } from './storedJob'
+import { findJobRecord } from './storedJob'
 import { refund, type JobKey } from './transitions'
 
 const CANCELLED = { code: 'cancelled', message: 'The job was deleted.' }
@@ -16,7 +16,7 @@ const CANCELLED = { code: 'cancelled', message: 'The job was deleted.' }
 export async function deleteJob(services: Services, { id, installId }: JobKey): Promise<boolean> {
   const deleted = await changeInstall(services.db, installId, async (change) => {
     const { tx, position } = change
-    const job = await findJobRow(tx, id)
+    const job = await findJobRecord(tx, id)
     if (job?.installId !== installId) return false
     if (isUnfinished(job.status)) await refund(services, change, job, CANCELLED)
     const { idempotencyKey } = job
@@ -39,5 +39,5 @@ export async function deleteAllJobs(services: Services, installId: string): Prom
     // The embedded database answers without yielding, and other requests are waiting.
     await setImmediate()
   }
-  if (services.embedded && owned.length > 0) await shredDeletedJobs(services.db)
+  if (services.embedded && owned.length > 0) await shredDeletedJobs(services)
 }

@@ -1,7 +1,7 @@
 import type { Feed } from '@photovideo/domain'
 import { and, eq, gt, lte } from 'drizzle-orm'
 import { inSnapshot, type Db } from '../db/database'
-import { deletedJobs, jobs, type InstallRow } from '../db/schema'
+import { deletedJobs, jobs, type InstallRecord } from '../db/schema'
 import type { Services } from '../services'
 import { readWallet, viewWallet } from '../wallet/wallets'
 import { withFiles } from './storedJob'
@@ -29,7 +29,7 @@ function readDeletions(
 /** One page of what changed after `since`, oldest change first, with the wallet as it then was. */
 export async function readFeed(
   services: Services,
-  install: InstallRow,
+  install: InstallRecord,
   since: number
 ): Promise<Feed> {
   // A cursor from the future means that the database was restored from a backup.

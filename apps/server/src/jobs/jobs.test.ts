@@ -10,7 +10,7 @@ import {
   type Shot
 } from '@photovideo/domain'
 import { sql } from 'drizzle-orm'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { filesIn, makePhoto } from '../testing/fixtures'
 import { DATABASES } from '../testing/testDatabases'
 import { photoOrder, textOrder, until, type TestUser } from '../testing/TestUser'
@@ -172,6 +172,13 @@ describe.each(DATABASES)('jobs on the %s database', (database) => {
       const error = await writeFile('/dev/full', 'frame').catch((cause) => cause)
       expect((await suite.fail(user, job, error)).errorCode).toBe('disk_full')
       expect(await user.credits()).toBe(40)
+    })
+
+    it('takes no order while the disk is nearly full', async () => {
+      const user = await newUser()
+      vi.spyOn(suite.server.services.files, 'hasRoom').mockResolvedValue(false)
+      onTestFinished(() => void vi.restoreAllMocks())
+      expect([(await user.tryOrder(textOrder())).status, await user.credits()]).toEqual([507, 40])
     })
 
     it('refunds and stops a job that is deleted', async () => {

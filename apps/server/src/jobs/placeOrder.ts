@@ -10,7 +10,7 @@ import {
 } from '@photovideo/domain'
 import { and, eq, isNotNull } from 'drizzle-orm'
 import { onlyRow } from '../db/database'
-import { cleanups, inputs, jobs, type JobRow, type WalletRow } from '../db/schema'
+import { cleanups, inputs, jobs, type JobRecord, type WalletRecord } from '../db/schema'
 import { hasErrorCode, notFound, Refusal } from '../errors'
 import { changeInstall, type Change } from '../installs/installs'
 import { inheritShots } from '../pipeline/shotStore'
@@ -24,7 +24,7 @@ import { holdCredits } from '../wallet/holds'
 import { lockWallet, viewWallet } from '../wallet/wallets'
 import { findEarlierJob, type Caller } from './idempotency'
 import type { PlannedInput } from './resolveInputs'
-import { findJobRow, priceJob } from './storedJob'
+import { findJobRecord, priceJob } from './storedJob'
 import { enqueue, UPLOAD_PAUSE_MS } from './transitions'
 
 /** A new job, a retry or a retake, with everything looked up. */
@@ -32,10 +32,10 @@ export interface Placement {
   order: Order
   inputs: PlannedInput[]
   expectedCost: number | undefined
-  parent?: { job: JobRow; retakenShot: number | null; discardedShots: number[] }
+  parent?: { job: JobRecord; retakenShot: number | null; discardedShots: number[] }
 }
 
-type NewRow = Omit<typeof jobs.$inferInsert, 'change'> & Pick<JobRow, 'retakenShot'>
+type NewRow = Omit<typeof jobs.$inferInsert, 'change'> & Pick<JobRecord, 'retakenShot'>
 
 export function requireValid(
   studio: Studio,
@@ -49,7 +49,7 @@ export function requireValid(
 }
 
 /** The plan rule applies to the seconds that are billed: for a retake, those redone. */
-export function requirePlan(wallet: WalletRow, order: Order, retakenShot: number | null): void {
+export function requirePlan(wallet: WalletRecord, order: Order, retakenShot: number | null): void {
   const { shotPlan = [] } = order
   const seconds =
     retakenShot === null
@@ -112,7 +112,7 @@ async function insertJob(
 ): Promise<void> {
   const { tx, install, position } = change
   // Deleted meanwhile, it may have taken some of its shots with it before they were shared.
-  if (row.parentId && !(await findJobRow(tx, row.parentId))) throw notFound('job')
+  if (row.parentId && !(await findJobRecord(tx, row.parentId))) throw notFound('job')
   const wallet = await lockWallet(tx, install.walletId)
   requirePlan(wallet, placement.order, row.retakenShot)
   await holdCredits(tx, wallet, row)
@@ -146,6 +146,9 @@ export async function placeOrder(
 
   const placement = await plan()
   const row = draftRow(services, caller, placement)
+  if (!(await services.files.hasRoom())) {
+    throw new Refusal(507, 'disk_full', "The server's disk is full. Nothing was charged.")
+  }
   const sharesFiles = placement.parent || placement.inputs.some((input) => input.source)
   try {
     if (sharesFiles) {

@@ -11,14 +11,14 @@ import {
   type Role
 } from '@photovideo/domain'
 import { and, eq } from 'drizzle-orm'
-import { inputs, jobs, type InputRow } from '../db/schema'
+import { inputs, jobs, type InputRecord } from '../db/schema'
 import { notFound } from '../errors'
 import { mimeOf } from '../outputs/locateFile'
 import { readOwnOutput } from '../outputs/outputs'
 import type { Services } from '../services'
 import { requireFiles } from './storedJob'
 
-export interface PlannedInput extends Omit<InputRow, 'jobId'> {
+export interface PlannedInput extends Omit<InputRecord, 'jobId'> {
   /** Stored files to share, in place of an upload. */
   source?: { path: string; previewPath: string }
 }
@@ -29,7 +29,7 @@ export function slotOf(mode: Mode, role: Role): InputSlot | undefined {
   return MODE_DESCRIPTORS[mode].inputs.find((slot) => slot.role === role)
 }
 
-export function reuseInput({ files }: Services, input: InputRow): PlannedInput {
+export function reuseInput({ files }: Services, input: InputRecord): PlannedInput {
   const { jobId, id } = input
   const source = { path: files.input(jobId, id), previewPath: files.preview(jobId, id) }
   return { ...input, id: randomUUID(), source }

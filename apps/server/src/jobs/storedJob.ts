@@ -7,15 +7,22 @@ import {
 } from '@photovideo/domain'
 import { and, eq, inArray } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import { inputs, jobs, outputs, type InputRow, type JobRow, type OutputRow } from '../db/schema'
+import {
+  inputs,
+  jobs,
+  outputs,
+  type InputRecord,
+  type JobRecord,
+  type OutputRecord
+} from '../db/schema'
 import { notFound, Refusal } from '../errors'
 
-export interface StoredJob extends JobRow {
-  inputs: InputRow[]
-  outputs: OutputRow[]
+export interface StoredJob extends JobRecord {
+  inputs: InputRecord[]
+  outputs: OutputRecord[]
 }
 
-export async function withFiles(db: Db, rows: JobRow[]): Promise<StoredJob[]> {
+export async function withFiles(db: Db, rows: JobRecord[]): Promise<StoredJob[]> {
   if (rows.length === 0) return []
   const byId = new Map<string, StoredJob>(
     rows.map((row) => [row.id, { ...row, inputs: [], outputs: [] }])
@@ -32,7 +39,7 @@ export async function withFiles(db: Db, rows: JobRow[]): Promise<StoredJob[]> {
   return [...byId.values()]
 }
 
-export async function findJobRow(db: Db, id: string): Promise<JobRow | undefined> {
+export async function findJobRecord(db: Db, id: string): Promise<JobRecord | undefined> {
   return (await db.select().from(jobs).where(eq(jobs.id, id)))[0]
 }
 
@@ -48,22 +55,22 @@ export async function readOwnJob(db: Db, installId: string, id: string): Promise
 }
 
 /** True from the moment of expiry, whether or not the sweeper has been by. */
-export function hasExpired(job: JobRow): boolean {
+export function hasExpired(job: JobRecord): boolean {
   return job.filesRemoved || (job.expiresAt !== null && job.expiresAt <= new Date())
 }
 
-export function requireFiles(job: JobRow): void {
+export function requireFiles(job: JobRecord): void {
   if (hasExpired(job)) {
     throw new Refusal(410, 'expired', 'This has expired. Saved copies remain on your device.')
   }
 }
 
 /** A stored file's size no longer matters, so it is left out. */
-export function asOrderInput({ role, tag, durationSec }: InputRow): OrderInput {
+export function asOrderInput({ role, tag, durationSec }: InputRecord): OrderInput {
   return { role, tag, durationSec }
 }
 
-export function orderOf(job: JobRow & Pick<StoredJob, 'inputs'>): Order {
+export function orderOf(job: JobRecord & Pick<StoredJob, 'inputs'>): Order {
   return {
     mode: job.mode,
     modelId: job.modelId,

@@ -1,14 +1,14 @@
 import { isUnfinished, LIMITS, type UserFacingError } from '@photovideo/domain'
 import { and, eq, isNotNull, ne } from 'drizzle-orm'
-import { jobs, type JobRow } from '../db/schema'
+import { jobs, type JobRecord } from '../db/schema'
 import { changeInstall, type Change } from '../installs/installs'
 import type { Services } from '../services'
 import { bookCleanup, tidyJobFolder } from '../storage/cleanups'
 import { after, DAY, MINUTE } from '../time'
 import { settleHold } from '../wallet/holds'
-import { findJobRow } from './storedJob'
+import { findJobRecord } from './storedJob'
 
-export type JobKey = Pick<JobRow, 'id' | 'installId'>
+export type JobKey = Pick<JobRecord, 'id' | 'installId'>
 export type Failure = Pick<UserFacingError, 'code' | 'message'>
 
 /** An upload may pause this long. */
@@ -18,10 +18,10 @@ export const UPLOAD_PAUSE_MS = DAY
 export function changeUnfinishedJob<Result>(
   { db }: Services,
   { id, installId }: JobKey,
-  write: (change: Change, job: JobRow) => Promise<Result>
+  write: (change: Change, job: JobRecord) => Promise<Result>
 ): Promise<Result | undefined> {
   return changeInstall(db, installId, async (change) => {
-    const job = await findJobRow(change.tx, id)
+    const job = await findJobRecord(change.tx, id)
     return job && isUnfinished(job.status) ? write(change, job) : undefined
   })
 }
@@ -29,7 +29,7 @@ export function changeUnfinishedJob<Result>(
 export async function updateJob(
   { tx, position }: Change,
   jobId: string,
-  values: Partial<JobRow>
+  values: Partial<JobRecord>
 ): Promise<void> {
   await tx
     .update(jobs)
@@ -38,7 +38,7 @@ export async function updateJob(
 }
 
 /** Each job ranks below its install's earlier ones, so a newcomer goes before anyone's backlog. */
-export async function enqueue(services: Services, change: Change, job: JobRow): Promise<void> {
+export async function enqueue(services: Services, change: Change, job: JobRecord): Promise<void> {
   const ahead = await change.tx.$count(
     jobs,
     and(
@@ -57,8 +57,8 @@ export async function enqueue(services: Services, change: Change, job: JobRow): 
 export async function endJob(
   services: Services,
   change: Change,
-  job: JobRow,
-  ending: Partial<JobRow> & { status: 'succeeded' | 'refunded' }
+  job: JobRecord,
+  ending: Partial<JobRecord> & { status: 'succeeded' | 'refunded' }
 ): Promise<void> {
   const { tx, install } = change
   const finishedAt = new Date()
@@ -72,7 +72,7 @@ export async function endJob(
 export function refund(
   services: Services,
   change: Change,
-  job: JobRow,
+  job: JobRecord,
   { code, message }: Failure
 ): Promise<void> {
   const ending = { status: 'refunded', errorCode: code, errorMessage: message } as const
@@ -84,7 +84,7 @@ export async function failJob(
   services: Services,
   key: JobKey,
   failure: Failure,
-  stillApplies: (job: JobRow, change: Change) => boolean | Promise<boolean>
+  stillApplies: (job: JobRecord, change: Change) => boolean | Promise<boolean>
 ): Promise<void> {
   await changeUnfinishedJob(services, key, async (change, job) => {
     if (await stillApplies(job, change)) await refund(services, change, job, failure)

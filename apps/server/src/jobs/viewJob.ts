@@ -1,5 +1,5 @@
 import { LIMITS, type Job, type JobInput } from '@photovideo/domain'
-import type { InputRow } from '../db/schema'
+import type { InputRecord } from '../db/schema'
 import type { Services } from '../services'
 import { after, DAY } from '../time'
 import { hasExpired, orderOf, priceJob, type StoredJob } from './storedJob'
@@ -21,7 +21,7 @@ export function viewJob(services: Services, job: StoredJob): Job {
   const until = after(PICTURE_LINK_MS, job.createdAt)
   const picture = (kind: 'preview' | 'thumbnail', id: string): string | null =>
     hasExpired(job) ? null : services.links.sign({ kind, id, name: `${kind}.jpg` }, until)
-  const viewInput = (input: InputRow): JobInput => ({
+  const viewInput = (input: InputRecord): JobInput => ({
     ...input,
     previewUrl: input.complete ? picture('preview', input.id) : null
   })

@@ -3,7 +3,7 @@ import { rename } from 'node:fs/promises'
 import { extname, join } from 'node:path'
 import { UserFacingError, type ExportedFiles, type ExportFormat } from '@photovideo/domain'
 import { makeGif, makeLivePhoto } from '@photovideo/media'
-import type { OutputRow } from '../db/schema'
+import type { OutputRecord } from '../db/schema'
 import { hasErrorCode, notFound } from '../errors'
 import type { Services } from '../services'
 import { tidyJobFolder } from '../storage/cleanups'
@@ -15,7 +15,7 @@ import { findOutput, savedName } from './outputs'
 const EXPORT_LIMIT_MS = 5 * MINUTE
 const PARTS = { gif: ['gif'], livePhoto: ['still', 'movie'] } as const
 
-async function make(services: Services, output: OutputRow, format: ExportFormat): Promise<void> {
+async function make(services: Services, output: OutputRecord, format: ExportFormat): Promise<void> {
   const { files, scratch } = services
   const place = join(files.exports(output.jobId, output.id), format)
   if (existsSync(place)) return
@@ -37,7 +37,7 @@ async function make(services: Services, output: OutputRow, format: ExportFormat)
   await tidyJobFolder(services, output.jobId)
 }
 
-type Exporter = (output: OutputRow, format: ExportFormat) => Promise<ExportedFiles>
+type Exporter = (output: OutputRecord, format: ExportFormat) => Promise<ExportedFiles>
 
 /** Makes each export once and keeps it with its job. */
 export function createExporter(services: Services): Exporter {

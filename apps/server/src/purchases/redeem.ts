@@ -1,7 +1,7 @@
 import { UserFacingError, type PurchaseRequest } from '@photovideo/domain'
 import { and, eq, or, sql } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import { purchases, type InstallRow, type WalletRow } from '../db/schema'
+import { purchases, type InstallRecord, type WalletRecord } from '../db/schema'
 import { after, DAY } from '../time'
 import { mergeWallets } from '../wallet/mergeWallets'
 import { extendPlan, lockWallet, readWallet, record } from '../wallet/wallets'
@@ -19,7 +19,7 @@ function storeNotAccepted(store: Store): UserFacingError {
 }
 
 /** Returns the locked wallet that both are from now on. */
-async function joinWallet(tx: Db, ownId: string, receiptsId: string): Promise<WalletRow> {
+async function joinWallet(tx: Db, ownId: string, receiptsId: string): Promise<WalletRecord> {
   // Merged wallets are looked through unlocked: a job may hold one while it waits for a live one.
   const own = await lockWallet(tx, (await readWallet(tx, ownId)).id)
   const { id } = await readWallet(tx, receiptsId)
@@ -30,7 +30,7 @@ async function joinWallet(tx: Db, ownId: string, receiptsId: string): Promise<Wa
 
 async function extendSubscription(
   tx: Db,
-  wallet: WalletRow,
+  wallet: WalletRecord,
   { product: { subscription }, expiresAt }: VerifiedPurchase
 ): Promise<void> {
   if (!subscription) return
@@ -41,7 +41,7 @@ async function extendSubscription(
 
 async function apply(
   tx: Db,
-  install: InstallRow,
+  install: InstallRecord,
   store: Store,
   purchase: VerifiedPurchase
 ): Promise<void> {
@@ -80,7 +80,7 @@ async function apply(
 export async function redeem(
   db: Db,
   verifiers: Verifiers,
-  install: InstallRow,
+  install: InstallRecord,
   request: PurchaseRequest
 ): Promise<void> {
   const verify = verifiers[request.store]

@@ -2,12 +2,12 @@ import { createHash, randomUUID } from 'node:crypto'
 import { sql } from 'drizzle-orm'
 import { fromDrizzle, PgBoss } from 'pg-boss'
 import type { Database, Db } from '../db/database'
-import type { JobRow } from '../db/schema'
+import type { JobRecord } from '../db/schema'
 import type { Log } from '../log'
 import type { Provider } from '../providers/provider'
 import type { Studio } from '../providers/studio'
 
-type QueuedJob = Pick<JobRow, 'id' | 'queue'>
+type QueuedJob = Pick<JobRecord, 'id' | 'queue'>
 
 /** A message is a job's id and nothing else, and it is removed when the job ends. */
 export interface Queue {

@@ -1,5 +1,8 @@
-import { link, mkdir, open, rm } from 'node:fs/promises'
+import { link, mkdir, open, rm, statfs } from 'node:fs/promises'
 import { dirname, join, resolve } from 'node:path'
+
+/** Refunds and deletions need room too: this is two of the embedded database's log files. */
+const RESERVE_BYTES = 32 * 1024 * 1024
 
 /** Everything of a job lies in its own folder, so that deleting it touches no other job. */
 export interface JobFiles {
@@ -11,6 +14,8 @@ export interface JobFiles {
   /** The pipeline's: shots and results. */
   work(jobId: string): string
   exports(jobId: string, outputId: string): string
+  /** False when only the reserve is left. */
+  hasRoom(): Promise<boolean>
 }
 
 export function jobFiles(dataDir: string): JobFiles {
@@ -21,7 +26,11 @@ export function jobFiles(dataDir: string): JobFiles {
     input: (jobId, inputId) => join(folder(jobId), 'inputs', inputId),
     preview: (jobId, inputId) => join(folder(jobId), 'inputs', `${inputId}.preview.jpg`),
     work: (jobId) => join(folder(jobId), 'work'),
-    exports: (jobId, outputId) => join(folder(jobId), 'exports', outputId)
+    exports: (jobId, outputId) => join(folder(jobId), 'exports', outputId),
+    async hasRoom() {
+      const { bavail, bsize } = await statfs(dataDir)
+      return bavail * bsize > RESERVE_BYTES
+    }
   }
 }
 

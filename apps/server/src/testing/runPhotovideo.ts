@@ -1,12 +1,16 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
+import { buildServer } from '../../../../scripts/setup/buildServer'
 
-const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url))
+const COMMAND = fileURLToPath(new URL('../../../../bin/photovideo.js', import.meta.url))
 
-/** The real command in a process of its own, once it says that it is ready, or has exited. */
+let built: Promise<unknown> | undefined
+
+/** The command as it is installed, in a process of its own, once it says that it is ready, or has exited. */
 export async function runPhotovideo(args: string[], env: NodeJS.ProcessEnv = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+  await (built ??= buildServer())
+  const child = spawn(process.execPath, [COMMAND, ...args], {
     env: { ...process.env, DATABASE_URL: undefined, ...env },
     stdio: ['ignore', 'pipe', 'pipe']
   })

@@ -11,7 +11,7 @@ import {
 import { acceptUpload } from '@photovideo/media'
 import { and, eq } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import { inputs, type InputRow } from '../db/schema'
+import { inputs, type InputRecord } from '../db/schema'
 import type { Change } from '../installs/installs'
 import { slotOf } from '../jobs/resolveInputs'
 import { orderOf, type StoredJob } from '../jobs/storedJob'
@@ -30,7 +30,7 @@ async function recheckOrder(
   { studio }: Services,
   { tx, install }: Change,
   claimed: StoredJob,
-  measuredInputs: InputRow[]
+  measuredInputs: InputRecord[]
 ): Promise<UserFacingError | null> {
   const order = orderOf({ ...claimed, inputs: measuredInputs })
   const seconds = billedSeconds(order)
@@ -59,7 +59,7 @@ async function recheckOrder(
 export function completeInput(
   services: Services,
   job: StoredJob,
-  input: InputRow,
+  input: InputRecord,
   partPath: string
 ): Promise<UserFacingError | null> {
   const { files, scratch } = services

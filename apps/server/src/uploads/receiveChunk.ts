@@ -11,7 +11,7 @@ import {
 } from '@photovideo/domain'
 import { pictureFormat } from '@photovideo/media'
 import { eq, sql } from 'drizzle-orm'
-import { inputs, type InputRow } from '../db/schema'
+import { inputs, type InputRecord } from '../db/schema'
 import { asDiskFull, notFound, Refusal } from '../errors'
 import { readOwnJob, type StoredJob } from '../jobs/storedJob'
 import {
@@ -40,7 +40,7 @@ type Chunk = Readable & { truncated: boolean }
 async function findInput(
   { db }: Services,
   { id, installId, role, index }: ChunkPlace
-): Promise<{ job: StoredJob; input: InputRow }> {
+): Promise<{ job: StoredJob; input: InputRecord }> {
   const job = await readOwnJob(db, installId, id)
   const input = job.inputs.find((one) => one.role === role && one.index === index)
   if (!input) throw notFound('input')
@@ -76,7 +76,7 @@ async function writeChunk(
 
 /** Only a PNG may be over the limit, and its first bytes tell: no need to wait for the rest. */
 async function refuseOversizedEarly(
-  { kind, bytes }: InputRow,
+  { kind, bytes }: InputRecord,
   path: string,
   end: number
 ): Promise<void> {
@@ -89,7 +89,7 @@ async function refuseOversizedEarly(
 async function recordReceived(
   services: Services,
   job: JobKey,
-  input: InputRow,
+  input: InputRecord,
   end: number
 ): Promise<void> {
   await changeUnfinishedJob(services, job, async (change, { status }) => {
@@ -106,7 +106,7 @@ async function recordReceived(
 async function refundUnusable(
   services: Services,
   job: JobKey,
-  input: InputRow,
+  input: InputRecord,
   error: unknown
 ): Promise<void> {
   const failure = asDiskFull(error) ?? error

@@ -1,11 +1,11 @@
 import { MODE_DESCRIPTORS } from '@photovideo/domain'
 import { eq } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import { holds, wallets, type JobRow, type WalletRow } from '../db/schema'
+import { holds, wallets, type JobRecord, type WalletRecord } from '../db/schema'
 import { Refusal } from '../errors'
 import { lockWallet, record } from './wallets'
 
-type PaidJob = Pick<JobRow, 'id' | 'mode' | 'cost' | 'retakenShot'>
+type PaidJob = Pick<JobRecord, 'id' | 'mode' | 'cost' | 'retakenShot'>
 
 export const STARTER_LEFT_BEHIND = 'Starter credits are given once'
 
@@ -14,7 +14,7 @@ function describe({ mode, retakenShot }: PaidJob): string {
 }
 
 /** The wallet must be locked. */
-export async function holdCredits(tx: Db, wallet: WalletRow, job: PaidJob): Promise<void> {
+export async function holdCredits(tx: Db, wallet: WalletRecord, job: PaidJob): Promise<void> {
   const { id: jobId, cost } = job
   if (wallet.credits < cost) {
     const message = `This costs ${cost} credits, and you have ${wallet.credits}.`

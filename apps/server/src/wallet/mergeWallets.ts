@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import { holds, wallets, type WalletRow } from '../db/schema'
+import { holds, wallets, type WalletRecord } from '../db/schema'
 import { STARTER_LEFT_BEHIND } from './holds'
 import { extendPlan, record } from './wallets'
 
@@ -20,7 +20,7 @@ async function moveHolds(tx: Db, fromId: string, intoId: string, uncovered: numb
  * Holds that starter credits paid for are paid by the joined wallet instead, as far as it can.
  * Both wallets must be locked.
  */
-export async function mergeWallets(tx: Db, from: WalletRow, into: WalletRow): Promise<void> {
+export async function mergeWallets(tx: Db, from: WalletRecord, into: WalletRecord): Promise<void> {
   const brought = from.credits - from.starterLeft
   const amount = Math.max(brought, -into.credits)
   const description = amount > 0 ? 'Brought along by Restore' : STARTER_LEFT_BEHIND

@@ -1,7 +1,7 @@
 import { hasActivePlan, LIMITS, type LedgerEntry, type Plan, type Wallet } from '@photovideo/domain'
 import { desc, eq, sql } from 'drizzle-orm'
 import { inSnapshot, onlyRow, type Db } from '../db/database'
-import { ledger, wallets, type WalletRow } from '../db/schema'
+import { ledger, wallets, type WalletRecord } from '../db/schema'
 
 const HISTORY_LENGTH = 200
 
@@ -13,13 +13,13 @@ export async function openWallet(tx: Db): Promise<string> {
 }
 
 /** The wallet that this one has become, through any number of Restores. */
-export async function readWallet(db: Db, id: string): Promise<WalletRow> {
+export async function readWallet(db: Db, id: string): Promise<WalletRecord> {
   const wallet = onlyRow(await db.select().from(wallets).where(eq(wallets.id, id)))
   return wallet.mergedInto ? readWallet(db, wallet.mergedInto) : wallet
 }
 
 /** As `readWallet`, and nobody else changes it or its holds until the transaction ends. */
-export async function lockWallet(tx: Db, id: string): Promise<WalletRow> {
+export async function lockWallet(tx: Db, id: string): Promise<WalletRecord> {
   const wallet = onlyRow(
     await tx.select().from(wallets).where(eq(wallets.id, id)).for('no key update')
   )
@@ -42,7 +42,7 @@ export async function record(
 /** Never shortens a plan that lasts longer already. */
 export async function extendPlan(
   tx: Db,
-  wallet: WalletRow,
+  wallet: WalletRecord,
   plan: Plan,
   until: Date
 ): Promise<void> {
@@ -53,7 +53,7 @@ export async function extendPlan(
     .where(eq(wallets.id, wallet.id))
 }
 
-export function viewWallet(wallet: WalletRow): Wallet {
+export function viewWallet(wallet: WalletRecord): Wallet {
   const stored = { plan: wallet.plan, planExpiresAt: wallet.planExpiresAt?.toISOString() ?? null }
   return {
     ...(hasActivePlan(stored, new Date()) ? stored : { plan: 'none', planExpiresAt: null }),

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm'
-import { inputs, type InputRow, type JobRow } from '../db/schema'
-import { findJobRow } from '../jobs/storedJob'
+import { inputs, type InputRecord, type JobRecord } from '../db/schema'
+import { findJobRecord } from '../jobs/storedJob'
 import { changeUnfinishedJob, refund, updateJob } from '../jobs/transitions'
 import type { Services } from '../services'
 import { after, MINUTE } from '../time'
 
-export type ClaimedJob = JobRow & { inputs: InputRow[] }
+export type ClaimedJob = JobRecord & { inputs: InputRecord[] }
 
 /** So that a job which itself kills workers cannot do it for ever. */
 const MAX_CRASHES = 5
@@ -24,7 +24,7 @@ function renderDeadline({ limits, studio }: Services, job: ClaimedJob): Date {
 
 /** Takes a job over from whoever had it. Undefined if it has ended. */
 export async function claimJob(services: Services, jobId: string): Promise<ClaimedJob | undefined> {
-  const key = await findJobRow(services.db, jobId)
+  const key = await findJobRecord(services.db, jobId)
   if (!key) return undefined
   return changeUnfinishedJob(services, key, async (change, row) => {
     if (row.attempt - row.handovers >= MAX_CRASHES) {

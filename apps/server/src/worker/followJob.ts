@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util'
-import type { JobRow } from '../db/schema'
-import { findJobRow } from '../jobs/storedJob'
+import type { JobRecord } from '../db/schema'
+import { findJobRecord } from '../jobs/storedJob'
 import { changeUnfinishedJob, updateJob } from '../jobs/transitions'
 import type { WorkHooks, WorkProgress } from '../pipeline/work'
 import { HANDOVER } from '../providers/provider'
 import type { Services } from '../services'
 import { repeat } from '../time'
 
-type Shown = Pick<JobRow, 'progress' | 'shotProgress'>
+type Shown = Pick<JobRecord, 'progress' | 'shotProgress'>
 
 const SYNC_MS = 400
 
@@ -26,7 +26,7 @@ function advance(shown: Shown, { overall, shots }: WorkProgress): Shown {
 /** Keeps a running job and its row in step: progress goes to the row, and its ending comes back. */
 export function followJob(
   services: Services,
-  job: JobRow,
+  job: JobRecord,
   stopping: AbortSignal
 ): WorkHooks & { stop(): Promise<void> } {
   const controller = new AbortController()
@@ -39,7 +39,7 @@ export function followJob(
   let saved = latest
   let firstSave: Promise<void> | undefined
 
-  function save(): Promise<JobRow | undefined> {
+  function save(): Promise<JobRecord | undefined> {
     return changeUnfinishedJob(services, job, async (change, row) => {
       saved = latest
       if (row.attempt === job.attempt) await updateJob(change, job.id, saved)
@@ -48,7 +48,9 @@ export function followJob(
   }
 
   async function sync(): Promise<void> {
-    const row = await (isDeepStrictEqual(saved, latest) ? findJobRow(services.db, job.id) : save())
+    const row = await (isDeepStrictEqual(saved, latest)
+      ? findJobRecord(services.db, job.id)
+      : save())
     if (row?.status !== 'running') controller.abort(ENDED_ELSEWHERE)
     else if (row.attempt !== job.attempt) handOver()
   }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
 import { jobs } from '../db/schema'
-import { findJobRow } from '../jobs/storedJob'
+import { findJobRecord } from '../jobs/storedJob'
 import { HANDOVER } from '../providers/provider'
 import { ScriptedModels } from '../testing/ScriptedModels'
 import { DATABASES } from '../testing/testDatabases'
@@ -24,14 +24,14 @@ describe.each(DATABASES)('workers on the %s database', (database) => {
     const before = await first.started(job)
     before.hooks.onProgress({ overall: 0.6, shots: [] })
     await user.waitFor(job.id, ({ progress }) => progress === 60)
-    const { deadline } = (await findJobRow(services.db, job.id))!
+    const { deadline } = (await findJobRecord(services.db, job.id))!
     await stopFirst()
     expect(before.hooks.signal.reason).toBe(HANDOVER)
 
     const stopSecond = await startJobWorker(services, second.render)
     const later = await second.started(job)
     expect(later.work).toEqual({ ...before.work, scratchFolder: later.work.scratchFolder })
-    expect(await findJobRow(services.db, job.id)).toMatchObject({
+    expect(await findJobRecord(services.db, job.id)).toMatchObject({
       progress: 60,
       deadline,
       handovers: 1

@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises'
 import { relative } from 'node:path'
 import { billedSeconds, effectivePrompt, UserFacingError } from '@photovideo/domain'
-import { outputs, type JobRow } from '../db/schema'
+import { outputs, type JobRecord } from '../db/schema'
 import { asDiskFull } from '../errors'
 import { orderOf } from '../jobs/storedJob'
 import { changeUnfinishedJob, endJob, failJob, updateJob, type Failure } from '../jobs/transitions'
@@ -64,7 +64,7 @@ async function succeed(
   })
 }
 
-function explain({ log }: Services, job: JobRow, error: unknown): Failure {
+function explain({ log }: Services, job: JobRecord, error: unknown): Failure {
   const known = asDiskFull(error) ?? (error instanceof UserFacingError ? error : null)
   const prompts = [job.prompt, job.enhancedPrompt, ...(job.shotPlan ?? []).map((s) => s.prompt)]
   const cause = prompts.reduce<string>(
@@ -85,7 +85,7 @@ export async function runJob(
 ): Promise<void> {
   const job = await claimJob(services, jobId)
   if (!job) return
-  const isMine = (row: JobRow): boolean => row.attempt === job.attempt
+  const isMine = (row: JobRecord): boolean => row.attempt === job.attempt
   const hooks = followJob(services, job, stopping)
   const startedAt = performance.now()
   try {

@@ -1,6 +1,6 @@
 import { and, lte, not } from 'drizzle-orm'
 import { vacuum, watchForDeletions } from '../db/embeddedUpkeep'
-import { jobs, type JobRow } from '../db/schema'
+import { jobs, type JobRecord } from '../db/schema'
 import { changeInstall } from '../installs/installs'
 import { failJob, updateJob, type Failure } from '../jobs/transitions'
 import type { Services } from '../services'
@@ -9,7 +9,7 @@ import { MINUTE, repeat, SECOND } from '../time'
 
 const EXPIRIES_AT_ONCE = 200
 
-function lateness({ status }: JobRow): Failure {
+function lateness({ status }: JobRecord): Failure {
   if (status === 'uploading') {
     return { code: 'upload_abandoned', message: 'The upload was not finished within 24 hours.' }
   }
@@ -51,7 +51,7 @@ export async function sweep(services: Services, now: Date): Promise<void> {
 export function startSweeper(services: Services): () => Promise<void> {
   const { db, embedded, log } = services
   const onError = (err: unknown): void => log.error({ err }, 'A sweep failed.')
-  const shredIfNeeded = watchForDeletions(db)
+  const shredIfNeeded = watchForDeletions(services)
   async function round(): Promise<void> {
     if (embedded) await shredIfNeeded().catch(onError)
     await sweep(services, new Date())
