@@ -28,8 +28,9 @@ export function suiteBrowser() {
     page.on('pageerror', (error) => uncaught.push(error))
     // A phone has the app's own files with it, so only the calls that the app makes are lost.
     if (!online) {
-      await page.route('**', (route) =>
-        route.request().resourceType() === 'fetch' ? route.abort() : route.continue()
+      await page.route(
+        ({ pathname }) => !pathname.endsWith('.wasm'),
+        (route) => (route.request().resourceType() === 'fetch' ? route.abort() : route.continue())
       )
     }
     await page.goto(url)

@@ -23,10 +23,10 @@ async function openWithPhoto(photo = fixtures.picture()) {
 const keptFiles = () => new Directory(Paths.document, 'inputs').list()
 const lost = () => Promise.reject(new TypeError('Network request failed'))
 
-function loseReplyToNextOrder() {
+function loseRepliesToOrders(count: number) {
   interfere(async ({ method, url }, send) => {
     if (method !== 'POST' || !url.endsWith('/jobs')) return send()
-    interfere(undefined)
+    if (--count === 0) interfere(undefined)
     await send()
     return lost()
   })
@@ -86,14 +86,14 @@ test.each<[string, (app: Device) => Promise<void>]>([
   await app.see('Queued')
 
   expect(offsets.length).toBeGreaterThan(1)
-  expect(offsets.filter((offset) => offset === 0).length).toBeLessThanOrEqual(2)
+  expect(new Set(offsets).size).toBe(offsets.length)
   const [job] = await account.jobs()
   expect(job!.inputs).toMatchObject([{ complete: true, bytes: statSync(photo).size, width: 1600 }])
 })
 
-test('tapping Generate again after a lost reply makes one job and one charge', async () => {
+test('tapping Generate again after lost replies makes one job and one charge', async () => {
   const { app, account } = await openWithPhoto()
-  loseReplyToNextOrder()
+  loseRepliesToOrders(2)
   await app.tap('Generate · 20 credits')
   await app.see('No answer from the server')
   await app.tap('OK')
@@ -105,7 +105,7 @@ test('tapping Generate again after a lost reply makes one job and one charge', a
 
 test('a job whose reply was lost still gets its photo', async () => {
   const { app, account } = await openWithPhoto()
-  loseReplyToNextOrder()
+  loseRepliesToOrders(2)
   await app.tap('Generate · 20 credits')
   await app.tap('OK')
   await eventually(async () => expect(await account.jobs()).toMatchObject([{ status: 'queued' }]))

@@ -11,6 +11,7 @@ import {
 } from '@photovideo/domain'
 import { formatCredits } from './credits'
 import { formatDuration } from './duration'
+import type { ResolvedOrder } from './resolveOrder'
 
 /** The price at 480p, which the resolution multiplies. */
 function describePrice(model: Model, mode: Mode): string {
@@ -56,4 +57,18 @@ export function modelFacts(model: Model, order: PricedOrder): string[] {
     model.sendsMediaElsewhere && 'Runs on another server',
     model.kind === 'simulated' && 'Simulated'
   ].filter((fact) => typeof fact === 'string')
+}
+
+/** What the price buys, since the options that set it may be scrolled out of sight. */
+export function describeOrder({ model, order }: ResolvedOrder): string {
+  const seconds = billedSeconds(order)
+  return [
+    model?.label,
+    MODE_DESCRIPTORS[order.mode].controls.resolution && order.resolution,
+    order.fps && `${order.fps} fps`,
+    seconds > 0 && `${seconds} s`,
+    order.withAudio && 'with audio'
+  ]
+    .filter(Boolean)
+    .join(' · ')
 }

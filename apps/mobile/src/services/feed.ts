@@ -64,7 +64,7 @@ function changeJobs(change: (jobs: Job[]) => Job[]): void {
 
 /** Polls now, dropping a poll under way, which may predate the change that prompted this. */
 export async function refreshFeed(): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: FEED_KEY }, { revert: false })
+  await queryClient.cancelQueries({ queryKey: FEED_KEY })
   await queryClient.prefetchQuery({ ...feedQuery, networkMode: 'always' })
 }
 

@@ -14,8 +14,6 @@ interface Options<State> {
   initial: State
   /** `migrations[n]` turns what version n stored into version n + 1. */
   migrations?: Record<number, (stored: unknown) => unknown>
-  /** AsyncStorage unless given. */
-  storage?: Pick<typeof AsyncStorage, 'getItem' | 'setItem'>
 }
 
 export interface PersistedStore<State> extends Store<State> {
@@ -36,13 +34,12 @@ function decode<State>(text: string, { version, schema, migrations }: Options<St
 
 /** A store that is saved shortly after each change, and at once when the app leaves the screen. */
 export function createPersistedStore<State>(options: Options<State>): PersistedStore<State> {
-  const { key, version, initial, storage = AsyncStorage } = options
+  const { key, version, initial } = options
   const store = createStore(initial)
   let saved = initial
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  const loaded = storage
-    .getItem(key)
+  const loaded = AsyncStorage.getItem(key)
     .then((text) => {
       if (text === null || store.get() !== initial) return
       saved = decode(text, options)
@@ -55,7 +52,7 @@ export function createPersistedStore<State>(options: Options<State>): PersistedS
     timer = undefined
     const state = store.get()
     if (state === saved) return
-    await storage.setItem(key, JSON.stringify({ version, state }))
+    await AsyncStorage.setItem(key, JSON.stringify({ version, state }))
     saved = state
   }
 

@@ -1,6 +1,6 @@
-import { ApiError } from '@photovideo/client'
+import { ApiError, NetworkError } from '@photovideo/client'
 import { router } from 'expo-router'
-import { confirmAction, showError } from './dialogs'
+import { confirmAction, showDialog, showError } from './dialogs'
 import { refreshFeed } from './feed'
 import { modelsQuery } from './models'
 import { queryClient } from './queryClient'
@@ -23,7 +23,13 @@ export async function offerStore(title: string, message: string): Promise<void> 
 export async function showChargeError(error: unknown): Promise<void> {
   void refreshFeed()
   void queryClient.invalidateQueries({ queryKey: modelsQuery.queryKey })
-  if (!(error instanceof ApiError)) return showError('No answer from the server', error)
-  const title = SOLVED_IN_STORE[error.code]
+  if (error instanceof NetworkError) {
+    return void (await showDialog({
+      title: 'No answer from the server',
+      message:
+        'If the order got through, it shows in Activity. Sending it again never charges twice.'
+    }))
+  }
+  const title = error instanceof ApiError && SOLVED_IN_STORE[error.code]
   return title ? offerStore(title, error.message) : showError("That didn't start", error)
 }

@@ -1,4 +1,5 @@
-import { newJobSchema, type Job, type NewJob } from '@photovideo/domain'
+import { NetworkError } from '@photovideo/client'
+import { UserFacingError, newJobSchema, type Job, type NewJob } from '@photovideo/domain'
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { EMPTY_DRAFT, type DraftInput } from '@/lib/draft'
 import { isRefusal } from '@/lib/errors'
@@ -6,6 +7,7 @@ import { newId } from '@/lib/ids'
 import { api } from './api'
 import { changeDraft } from './drafts'
 import { addJob } from './feed'
+import { keptFileUri } from './keptFiles'
 import { submissions, type Submission } from './submissions'
 import { forgetSubmissions } from './uploads'
 
@@ -31,12 +33,24 @@ function openSubmission(order: NewJob, files: Submission['files']): Submission {
   return submission
 }
 
+/** A lost reply is usually a blip, and the key makes a second try free of risk. */
+function createJob({ order, idempotencyKey }: Submission): Promise<Job> {
+  return api.jobs.create(order, idempotencyKey).catch((error: unknown) => {
+    if (error instanceof NetworkError) return api.jobs.create(order, idempotencyKey)
+    throw error
+  })
+}
+
 /** Creates the job and empties its draft. Its files then upload in the background. */
 export async function submitOrder(order: NewJob, inputs: DraftInput[]): Promise<Job> {
-  const submission = openSubmission(order, filesToUpload(inputs))
+  const files = filesToUpload(inputs)
+  if ((await Promise.all(files.map(({ fileId }) => keptFileUri(fileId)))).includes(null)) {
+    throw new UserFacingError('file_gone', 'A file is no longer on this device. Pick it again.')
+  }
+  const submission = openSubmission(order, files)
   await submissions.flush()
   try {
-    const job = await api.jobs.create(submission.order, submission.idempotencyKey)
+    const job = await createJob(submission)
     submissions.set((all) =>
       all.map((each) => (each === submission ? { ...each, jobId: job.id } : each))
     )

@@ -173,6 +173,7 @@ export function describeAcceptanceChecks({ launch, webBuild, hasPhotoPermission 
     await app.tap(LOCKED_4K)
     await app.tap('Restore purchases')
     await app.see('Purchases restored')
+    await app.tap('OK')
     await app.tap('Back')
     await app.tap('4K')
     await app.find('4K', 'checked')

@@ -37,7 +37,7 @@ export function UnfinishedCard({ job }: { job: Job }): ReactElement {
       {!!job.thumbnailUrl && (
         <>
           {/* The picture is blurred too, since on Android this overlay only tints. */}
-          <JobThumbnail job={job} blurRadius={24} className="absolute inset-0 opacity-40" />
+          <JobThumbnail job={job} blurRadius={24} className="absolute inset-0 opacity-30" />
           <BlurView tint="dark" intensity={60} style={StyleSheet.absoluteFill} />
         </>
       )}

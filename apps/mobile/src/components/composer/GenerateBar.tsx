@@ -9,6 +9,7 @@ import { useStore } from '@/hooks/useStore'
 import { useWallet } from '@/hooks/useWallet'
 import { formatCredits } from '@/lib/credits'
 import { quoteOrder } from '@/lib/quoteOrder'
+import { describeOrder } from '@/lib/modelFacts'
 import { resolveOrder } from '@/lib/resolveOrder'
 import { drafts } from '@/services/drafts'
 import { generate } from '@/services/generate'
@@ -19,9 +20,9 @@ export function GenerateBar({ mode }: { mode: Mode }): ReactElement {
   const defaults = useDefaults()
   const means = { credits: useWallet()?.credits, hasPlan: defaults.hasPlan }
   const preparing = useStore(importing, (tasks) => tasks.some((task) => task.mode === mode))
-  const { cost, obstacle } = useOrder(mode, (resolved, draft) => {
+  const { cost, obstacle, summary } = useOrder(mode, (resolved, draft) => {
     const quote = quoteOrder(resolved, draft, means)
-    return { cost: quote.cost, obstacle: quote.obstacle }
+    return { cost: quote.cost, obstacle: quote.obstacle, summary: describeOrder(resolved) }
   })
   const [busy, setBusy] = useState(false)
   // A second tap can land before the button has rendered as busy.
@@ -38,11 +39,11 @@ export function GenerateBar({ mode }: { mode: Mode }): ReactElement {
     })
   }
 
-  const hint = preparing ? 'Preparing your files…' : obstacle?.message
+  const hint = preparing ? 'Preparing your files…' : (obstacle?.message ?? summary)
   return (
     <>
       <OfflineBanner className="py-2" />
-      {online && !!hint && (
+      {online && (
         <Text
           variant="meta"
           aria-live="polite"
