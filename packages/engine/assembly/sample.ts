@@ -53,23 +53,27 @@ function chromaTerms(place: usize): v128 {
   return i32x4.dot_i16x8_s(v128.load8x8_u(load<u32>(place)), weights)
 }
 
-function fourLuma(places: usize): v128 {
-  return addHalves(
-    addZipped(lumaTerms(places), lumaTerms(places + 4)),
-    addZipped(lumaTerms(places + 8), lumaTerms(places + 12))
-  )
+/** V8 does every read before any sum, and runs out of registers, unless a write comes between. */
+function twoLuma(places: usize, spare: usize): v128 {
+  const sums = addZipped(lumaTerms(places), lumaTerms(places + 4))
+  v128.store(spare, sums)
+  return sums
+}
+
+function fourLuma(places: usize, spare: usize): v128 {
+  return addHalves(twoLuma(places, spare), twoLuma(places + 8, spare))
 }
 
 function twoPairs(places: usize): v128 {
   return addHalves(chromaTerms(places), chromaTerms(places + 4))
 }
 
-/** Fills `bytes` of a canvas from a list of places. Weights are in 16384ths. */
+/** Fills `bytes` of a canvas, and spoils the next 16. Weights are in 16384ths. */
 export function samplePlaces(places: usize, to: usize, bytes: i32, chroma: bool): void {
   const end = to + bytes
   do {
-    const first = chroma ? twoPairs(places) : fourLuma(places)
-    const second = chroma ? twoPairs(places + 8) : fourLuma(places + GROUP_BYTES)
+    const first = chroma ? twoPairs(places) : fourLuma(places, end)
+    const second = chroma ? twoPairs(places + 8) : fourLuma(places + GROUP_BYTES, end)
     const halves = i16x8.narrow_i32x4_s(i32x4.shr_s(first, 13), i32x4.shr_s(second, 13))
     const values = i16x8.shr_s(i16x8.add(halves, i16x8.splat(1)), 1)
     v128.store64_lane(to, i8x16.narrow_i16x8_u(values, values), 0)
