@@ -55,7 +55,8 @@ it('finishes six shots on each protocol after kill -9 in shot four, sending none
     prompt,
     seconds: 1,
     move: 'pushIn',
-    join: 'cut'
+    join: 'cut',
+    framing: { x: 0.5, y: 0.5, zoom: 1 }
   }))
   const order = { resolution: '480p', seconds: 6, multiShot: true, shots: 6, shotPlan } as const
   const jobs = await Promise.all(
