@@ -54,7 +54,7 @@ function changeShot(plan: readonly Shot[], index: number, change: ShotChange): S
     case 'join':
       return { ...shot, join: change.join }
     case 'frame':
-      return { ...shot, framing: change.framing }
+      return { ...shot, framing: change.framing, aim: undefined }
     case 'aim': {
       const others = plan.filter((other) => other !== shot)
       return { ...shot, framing: undefined, aim: freshAim(change.size, others) }

@@ -57,7 +57,7 @@ export function takeLength(words: string): { words: string; seconds?: number } {
   const seconds = range ? toNumber(range[2]!) - toNumber(range[1]!) : toNumber(found[1]!)
   if (seconds <= 0 || seconds > LONGEST_SHOT_SECONDS) return { words }
   const rest = `${words.slice(0, found.index).trimEnd()} ${words.slice(found.index + found[0].length)}`
-  return { words: rest.replace(/ +(?=[ ,.])/g, ''), seconds }
+  return { words: rest.replace(/[ ,]+(?=[,.])| (?= )/g, ''), seconds }
 }
 
 const COUNT = new RegExp(String.raw`\b(${NUMBER})[- ](?:different )?(?:shots?|scenes?)\b`, 'i')

@@ -34,12 +34,13 @@ function withdrawnModel(id: string): Model {
 }
 
 function settingOf(job: Job, model: Model = withdrawnModel(job.modelId)): FilmSetting {
-  const { mode, resolution, aspect, inputs } = job
-  const { id, width, height, previewUrl } = inputs[0] ?? {}
+  // Every version has the same photo, so flipping between them opens it only once.
+  const { mode, resolution, aspect, inputs, familyId: id } = job
+  const { width, height, previewUrl } = inputs[0] ?? {}
   return {
     order: { mode, resolution, aspect, prompt: effectivePrompt(job) },
     model,
-    photo: id && width && height && previewUrl ? { id, width, height, uri: previewUrl } : null
+    photo: width && height && previewUrl ? { id, width, height, uri: previewUrl } : null
   }
 }
 

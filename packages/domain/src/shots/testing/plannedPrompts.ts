@@ -298,6 +298,11 @@ export const PLANNED_PROMPTS: [string, number, string[]][] = [
     ['3.5s wide panRight cut | a woman in her 30s', '2.5s close pushIn cut | a diner from the 20s']
   ],
   [
+    'Shot 1: the door, 1s. Shot 2: the hall, 3 secs, warm',
+    4,
+    ['1s wide panRight cut | the door.', '3s close pushIn cut | the hall, warm']
+  ],
+  [
     'a field for 20 seconds, then a barn',
     5,
     ['4s wide panRight cut | a field', '1s close pushIn cut | a barn']

@@ -37,9 +37,10 @@ export const JOIN_HINTS: Record<Join, string> = {
 }
 
 /** "Close-up · Push in · Dissolve". A plain cut goes without saying. */
-export function describeShot({ aim, move, join }: Shot, index: number): string {
+export function describeShot({ aim, framing, move, join }: Shot, index: number): string {
   const entrance = index > 0 && join !== 'cut' && JOIN_LABELS[join]
-  return [aim && SIZE_LABELS[aim.size], MOVE_LABELS[move], entrance].filter(Boolean).join(' · ')
+  const size = aim ? SIZE_LABELS[aim.size] : framing && 'Your framing'
+  return [size, MOVE_LABELS[move], entrance].filter(Boolean).join(' · ')
 }
 
 /** "shot 2", "shots 2, 3 and 4". */

@@ -21,7 +21,7 @@ function noteFor({ plan, setting, photo, framed }: PreviewNoteProps, online: boo
   if (photo.status === 'noPhoto') {
     return setting.order.mode === 'photoToVideo'
       ? 'Add a photo to see it play.'
-      : 'The pictures are made when you generate.'
+      : 'Pictures come with the video.'
   }
   if (photo.status === 'plain' && !framed) {
     return `${online ? 'The subject could not be found' : 'Offline'}, so framings are plain.`

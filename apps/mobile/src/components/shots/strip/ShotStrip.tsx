@@ -75,6 +75,7 @@ export function ShotStrip({
             key={index}
             {...{ shot, index, motion, scale }}
             selected={index === selected}
+            pictured={footage.picture !== undefined}
             onPress={() => touchIsTap() && onSelect(index)}
             onCommand={handlers.onCommand}
           />

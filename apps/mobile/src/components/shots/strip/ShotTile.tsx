@@ -2,8 +2,9 @@ import { LIMITS, snapSeconds, type PlanCommand, type Shot } from '@photovideo/do
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
-import { describeShot } from '../model/describe'
+import { MOVE_ICONS, describeShot } from '../model/describe'
 import { RULER_HEIGHT, TILE_HEIGHT } from '../model/stripLayout'
 import { useLiveNumber } from '../state/useLiveNumber'
 import { useTileBox } from './tileBox'
@@ -22,6 +23,8 @@ interface ShotTileProps {
   shot: Shot
   index: number
   selected: boolean
+  /** With no picture under it, the tile shows its move. */
+  pictured: boolean
   motion: StripMotion
   scale: number
   onPress(): void
@@ -40,6 +43,7 @@ export function ShotTile({
   shot,
   index,
   selected,
+  pictured,
   motion,
   scale,
   onPress,
@@ -70,8 +74,10 @@ export function ShotTile({
           onCommand?.(commandFor(nativeEvent.actionName, index, shot))
         }
         onPress={onPress}
-        className="flex-1 rounded-md active:bg-white/10"
-      />
+        className="flex-1 items-center justify-end overflow-hidden rounded-md pb-3.5 active:bg-white/10"
+      >
+        {!pictured && <Icon name={MOVE_ICONS[shot.move]} size={18} color="muted" />}
+      </Pressable>
       <View
         aria-hidden
         className={`absolute left-1 top-1 rounded-sm px-1.5 py-px ${selected ? 'bg-accent' : 'bg-black/70'}`}

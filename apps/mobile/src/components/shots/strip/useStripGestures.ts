@@ -40,7 +40,7 @@ function thump(): void {
  */
 function restingMotion({ edges, shots }: Film): StripMotion {
   return {
-    edges: makeMutable(edges),
+    edges: makeMutable([...edges]),
     aside: makeMutable(shots.map(() => 0)),
     lifted: makeMutable<StripMotion['lifted']['value']>(null),
     held: makeMutable<StripMotion['held']['value']>(null)
@@ -137,7 +137,7 @@ export function useStripGestures(
         scheduleOnRN(onCommand, { type: 'startAt', index: grip.index, seconds: grip.at })
       } else {
         held.set(null)
-        motion.edges.set(edges)
+        motion.edges.set([...edges])
       }
     })
 
