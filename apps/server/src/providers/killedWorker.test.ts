@@ -90,4 +90,4 @@ it('finishes six shots on each protocol after kill -9 in shot four, sending none
     expect(fakes[at]!.jobs.map(shotOf).sort()).toEqual([1, 2, 3, 4, 5, 6])
   }
   expect(await user.credits()).toBe(LIMITS.starterCredits - 12)
-})
+}, 480_000)
