@@ -10,5 +10,7 @@ it("the root depends on exactly the libraries of the server's workspaces", () =>
     .flatMap(dependenciesOf)
     .filter(([name]) => !name.startsWith('@photovideo/'))
     .map((entry) => entry.join('@'))
+    // The package carries the runtime itself: see carryOnnxRuntime.ts.
+    .map((entry) => entry.replace('onnxruntime-node', 'onnxruntime-common'))
   expect(new Set(dependenciesOf('.').map((entry) => entry.join('@')))).toEqual(new Set(used))
 })
