@@ -45,3 +45,11 @@ it.each([
 ])('says "%s"', (message, changes) => {
   expect(check(changes)).toContain(message)
 })
+
+it('refuses to continue a shot on a model that cannot start from a frame', () => {
+  const shotPlan = [shot(2), { ...shot(3), join: 'continue' }]
+  const order = { ...base, mode: 'textToVideo', inputs: [], shotPlan }
+  const unchained = { ...model, limits: { textToVideo: { unchained: true } } }
+  expect(checkOrder(order, model)).toBeNull()
+  expect(checkOrder(order, unchained).message).toContain('Shot 2 needs another join')
+})

@@ -105,7 +105,7 @@ function checkControls(order: Order, model: Model, mode: ModeDescriptor): string
   return checkLength(order, model, mode)
 }
 
-function checkShots(order: Order): string | null {
+function checkShots(order: Order, model: Model): string | null {
   const { shots, shotPlan, seconds = 0 } = order
   if (!isMultiShot(order)) {
     return shots === undefined && !shotPlan ? null : 'Turn Multi-shot on to use shots.'
@@ -113,6 +113,10 @@ function checkShots(order: Order): string | null {
   if (!shotPlan) return checkShotCount(shots ?? LIMITS.minShots, seconds)
   if (shots !== undefined && shots !== shotPlan.length) {
     return `The order asks for ${shots} shots, but its plan has ${shotPlan.length}.`
+  }
+  const continuing = shotPlan.findIndex(({ join }, index) => index > 0 && join === 'continue')
+  if (continuing > 0 && model.limits[order.mode]?.unchained) {
+    return `Shot ${continuing + 1} needs another join: ${model.label} cannot continue from a frame.`
   }
   return checkShotPlan(shotPlan, seconds)
 }
@@ -125,7 +129,7 @@ export function checkOrder(order: Order, model: Model): OrderProblem | null {
     ['invalid_input', () => checkInputs(order, mode)],
     ['invalid_prompt', () => checkPrompt(order, mode)],
     ['invalid_option', () => checkControls(order, model, mode)],
-    ['invalid_shot_plan', () => checkShots(order)],
+    ['invalid_shot_plan', () => checkShots(order, model)],
     ['prompt_not_understood', () => understand(order, model)?.refusal ?? null]
   ]
   for (const [code, check] of checks) {

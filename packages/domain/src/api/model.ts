@@ -4,6 +4,8 @@ import { MODES, RESOLUTIONS } from '../vocabulary'
 export const modeLimitsSchema = z.object({
   maxSeconds: z.int().positive().optional(),
   maxResolution: z.enum(RESOLUTIONS).optional(),
+  /** It cannot start a clip from the last frame of another. */
+  unchained: z.boolean().optional(),
   /** References that the model reads singly; more are packed into sheets. */
   directReferences: z.int().positive().optional()
 })

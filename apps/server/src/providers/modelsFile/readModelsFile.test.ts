@@ -67,7 +67,9 @@ describe('a model', () => {
   it('is offered only as long as it can really be made', () => {
     const { model } = modelsIn(fixtures.write(`${COMFY}      - use: bernini-r`))[0]!.offer
     // Fusion cannot start from a frame, so it cannot be chained; an edit is made in stretches.
-    expect(model.limits).toEqual({ fusion: { maxSeconds: 5, directReferences: 8 } })
+    expect(model.limits).toEqual({
+      fusion: { maxSeconds: 5, unchained: true, directReferences: 8 }
+    })
     expect(model.maxSeconds).toBe(60)
   })
 
@@ -139,7 +141,7 @@ describe('a mistake names its place and the fix', () => {
       'Export (API)'
     ],
     [OPENAI.replace('[editImage]', '[audio]'), 'may hold only these with the standard dialect']
-  ])('%#: %j', (contents, expected) => expect(faultOf(contents)).toContain(expected))
+  ])('mistake %#', (contents, expected) => expect(faultOf(contents)).toContain(expected))
 
   it.each([
     ['keyVariable: GATEWAY_KEY', 'keyVariable: sk-pasted-secret'],

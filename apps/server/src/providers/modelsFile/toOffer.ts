@@ -55,7 +55,7 @@ export function toOffer(settings: ModelSettings, abilities: Abilities): Offer {
     const takesReferences = inputs.some(({ role }) => role === 'reference')
     if (!isOneClip && !takesReferences) continue
     limits[mode] = {
-      ...(isOneClip && { maxSeconds: clipSeconds }),
+      ...(isOneClip && { maxSeconds: clipSeconds, unchained: true }),
       ...(takesReferences && { directReferences: clips.maxReferences })
     }
   }
