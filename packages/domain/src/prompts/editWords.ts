@@ -97,3 +97,7 @@ export const REDRAWING =
 /** A thing that is named as if it could be picked out: "the sky", but not "the light". */
 export const NAMED_THING =
   /\b(?:the|my|his|her|their) (?!(?:whole|entire|same|other|second|references?|photo|picture|image|scene|shot|light|lighting|brightness|exposure|contrast|colou?rs?|saturation|look|style|mood|tones?|palette|corners|edges)\b)(\p{L}+)/iu
+
+/** Asks for a new thing, whose own adjectives are no edit: "add a bright hat", not "add a warm glow". */
+export const NEW_THING =
+  /\b(?:add|put|give|draw|replace|swap|turn)\b.{0,60}\ban? (?!.*\b(?:look|style|filter|effect|feel|vibe|mood|tones?|tint|cast|wash|glow|light(?:ing)?|blur|bokeh|vignette|contrast|colou?rs?|background|photo|picture|image|bit|little|touch|lot)\b)/i

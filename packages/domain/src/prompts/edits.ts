@@ -4,6 +4,7 @@ import {
   ADJUSTMENTS,
   EDIT_PHRASES,
   NAMED_THING,
+  NEW_THING,
   REDRAWING,
   TARGET_PHRASES,
   type Adjustment,
@@ -44,6 +45,7 @@ const findTargets = mentionFinder(TARGET_PHRASES)
 const BREAK = /[,;.!?\n]+|\b(?:and|but|then|while|with)\b/gi
 const SLIGHTLY = /\b(?:slight(?:ly)?|a (?:little|bit|touch)|subtl[ey]|gent(?:le|ly)|somewhat)\b/i
 const STRONGLY = /\b(?:very|much|really|a lot|strong(?:ly)?|heav(?:y|ily)|extremely|super)\b/i
+const ADDRESSING = /\b(?:give|for|help|show|get) (?:me|us)\b/gi
 const FILLER = /\b(?:a|more|little|bit|slightly|very|much)\b|\W/gi
 const LONGEST_QUOTE = 48
 
@@ -86,11 +88,11 @@ function splitClauses(prompt: string): Clause[] {
       (left, { start, end }) => left.replace(prompt.slice(start, end), ''),
       text
     )
-    const targets = findTargets(text).map(({ name }) => name)
+    const targets = findTargets(text.replace(ADDRESSING, '')).map(({ name }) => name)
     return {
       text: text.trim(),
       mentions,
-      target: targets.includes('background') ? 'background' : targets[0],
+      target: targets[0],
       bare: rest.replace(FILLER, '') === '',
       afterAnd: before?.[0].toLowerCase() === 'and'
     }
@@ -115,7 +117,7 @@ function editsOf({ text, mentions, target }: Clause): Edit[] {
     .map(({ name }): Edit => {
       if (name === 'portrait') return { name: 'blur', target: 'background', amount }
       if (name === 'vignette') return { name, target: 'picture', amount }
-      return { name, target: target ?? (name === 'blur' ? 'background' : 'picture'), amount }
+      return { name, target: target ?? 'picture', amount }
     })
 }
 
@@ -125,7 +127,7 @@ export function readEdit(prompt: string): EditReading {
   shareTargets(clauses)
   const reading: EditReading = { edits: [], leftOut: [], unpicked: [] }
   for (const clause of clauses) {
-    const edits = editsOf(clause)
+    const edits = NEW_THING.test(clause.text) ? [] : editsOf(clause)
     const isUnmet =
       REDRAWING.test(clause.text) || findAtmospheres(clause.text).some(({ negated }) => !negated)
     if (edits.length === 0 && isUnmet) reading.leftOut.push(clause.text)

@@ -8,7 +8,7 @@ import { smoothStep } from '../render/numbers'
 import { develop } from '../retouch/develop'
 import { paletteOf, sharedPalette } from '../retouch/palette'
 import { treatmentOf } from '../retouch/treatment'
-import { answerCalls } from '../threads/workerCalls'
+import { answerCalls } from '../threads/answerCalls'
 import type { Piece } from './pieces'
 
 const MAP_PIXELS = 400_000

@@ -1,6 +1,7 @@
 import type { ClipRequest, RenderContext, Size, Tag } from '@photovideo/domain'
 import { renderScene } from '../render/renderScene'
 import type { Scene } from '../render/scene'
+import { progressPart } from '../threads/progressPart'
 import { withWorker } from '../threads/workerCalls'
 import type { CollageCalls } from './collage.worker'
 import { backgroundPanels, subjectSpots } from './layout'
@@ -37,7 +38,7 @@ function piecesOf(request: ClipRequest, canvas: Size): (() => Promise<Piece>)[] 
   ]
 }
 
-export function composeCollage(
+function composeCollage(
   request: ClipRequest,
   { signal, onProgress }: RenderContext
 ): Promise<Scene> {
@@ -65,11 +66,12 @@ export function composeCollage(
 }
 
 export async function makeCollage(request: ClipRequest, context: RenderContext): Promise<void> {
+  // Cutting out one picture takes about as long as rendering fifty frames.
   const pictures = request.inputs.length
   const split = pictures / (pictures + request.frames / 50)
-  const during = (from: number, to: number): RenderContext => ({
-    ...context,
-    onProgress: (fraction) => context.onProgress(from + (to - from) * fraction)
-  })
-  await renderScene(await composeCollage(request, during(0, split)), request, during(split, 1))
+  await renderScene(
+    await composeCollage(request, progressPart(context, 0, split)),
+    request,
+    progressPart(context, split, 1)
+  )
 }

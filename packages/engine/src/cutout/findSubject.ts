@@ -40,7 +40,7 @@ function planeOf({ width, height }: Plane, pixels: Iterable<number>): Plane {
 }
 
 /** The heart of the most prominent thing, favouring the middle of the picture. */
-export function prominentCore(prominence: Plane): Plane | null {
+function prominentCore(prominence: Plane): Plane | null {
   const { width, height, data } = prominence
   const weigh = (blob: Int32Array): number =>
     blob.reduce((sum, at) => {

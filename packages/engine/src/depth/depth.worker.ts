@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import type { Plane, RgbPixels } from '../planes/pixels'
-import { answerCalls } from '../threads/workerCalls'
+import { answerCalls } from '../threads/answerCalls'
 import { DEPTH_MODELS, PATCH, type DepthModel } from './depthModels'
 import { openNetwork, type Network } from './network'
 import { growNearThings, refineDepth, type Guides } from './refineDepth'

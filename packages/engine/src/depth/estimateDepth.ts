@@ -7,7 +7,8 @@ import { contentHash } from './contentHash'
 import type { DepthCalls, WeightsFile } from './depth.worker'
 import type { DepthMap } from './depthMap'
 import type { DepthModel } from './depthModels'
-import { networkSize, turnTelemetryOff } from './network'
+import { turnTelemetryOff } from './network'
+import { networkSize } from './networkSize'
 import {
   firstUsableModel,
   obtainWeights,

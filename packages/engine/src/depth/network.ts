@@ -1,7 +1,5 @@
 import { availableParallelism } from 'node:os'
-import type { Size } from '@photovideo/domain'
-import { sizeWithArea, type RgbPixels } from '../planes/pixels'
-import { PATCH } from './depthModels'
+import type { RgbPixels } from '../planes/pixels'
 
 export interface Network {
   run(pixels: RgbPixels): Promise<{ data: Float32Array; dims: readonly number[] }>
@@ -19,12 +17,6 @@ const MOST_THREADS = 6
  */
 export function turnTelemetryOff(): void {
   process.env.ORT_DISABLE_TELEMETRY = '1'
-}
-
-/** The size, in whole patches, at which a network sees a picture of this shape. */
-export function networkSize(picture: Size, patches: number): Size {
-  const grid = sizeWithArea(picture, patches)
-  return { width: grid.width * PATCH, height: grid.height * PATCH }
 }
 
 function normalise({ width, height, data }: RgbPixels): Float32Array {

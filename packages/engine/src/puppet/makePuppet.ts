@@ -11,18 +11,18 @@ import {
   type RenderContext,
   type Size
 } from '@photovideo/domain'
-import { depthIfAny, smallCopy } from '../cutout/sight'
+import { depthIfAny, sight, smallCopy } from '../cutout/sight'
 import type { RgbPixels } from '../planes/pixels'
 import { film, progressOfFrames } from '../render/film'
 import { requiredInput } from '../render/inputs'
 import { openPhoto } from '../render/photo'
 import { widthNeeded } from '../render/plates'
 import { meanLuma } from '../render/scene'
+import { progressPart } from '../threads/progressPart'
 import { withWorker, type WorkerCalls } from '../threads/workerCalls'
 import { changingPlates } from './changingPlates'
 import type { PuppetCalls } from './puppet.worker'
-import { TRACKING_RATE } from './tracker'
-import { trackVideo } from './trackVideo'
+import { TRACKING_RATE, trackVideo } from './trackVideo'
 
 type Puppeteer = WorkerCalls<PuppetCalls>
 
@@ -39,59 +39,46 @@ function viewsOf(request: ClipRequest, photo: Size, framing: Framing): CameraVie
   return progressOfFrames(request.frames).map((progress) => viewAlong(path, progress))
 }
 
+function nobodyIn(input: string): UserFacingError {
+  return new UserFacingError(
+    'no_person',
+    `No person was found in the ${input}. Use one that shows a face and shoulders.`
+  )
+}
+
 /** Cuts out the character and teaches it the video's moves. Returns where its head is. */
 async function rehearse(
   puppeteer: Puppeteer,
-  picture: Promise<RgbPixels>,
+  picture: RgbPixels,
   request: ClipRequest,
   context: RenderContext
 ): Promise<Region> {
   const { path } = requiredInput(request, 'character')
-  const tracking = new AbortController()
-  const signal = AbortSignal.any([context.signal, tracking.signal])
-  const cutOut = async (): Promise<Region> => {
-    const head = await puppeteer.call(
-      'cutOut',
-      ...(await Promise.all([picture, smallCopy(path), depthIfAny(path)]))
-    )
-    if (head) return head
-    throw new UserFacingError(
-      'no_person',
-      'No person was found in the character image. Use one that shows a face and shoulders.'
-    )
-  }
-  const [head, skeletons] = await Promise.all([
-    cutOut(),
-    trackVideo(
-      requiredInput(request, 'motionVideo'),
-      request.frames / request.fps,
-      signal,
-      (fraction) => context.onProgress(TRACKING * fraction)
-    )
-  ]).finally(() => tracking.abort())
-  if (skeletons.filter(Boolean).length < LEAST_SIGHTINGS) {
-    throw new UserFacingError(
-      'no_person',
-      'No person was found in the motion video. Use one that shows a face and shoulders.'
-    )
-  }
+  const eyes = sight()
+  const character = await eyes.call(
+    'findCharacter',
+    ...(await Promise.all([smallCopy(path), depthIfAny(path)]))
+  )
+  if (!character) throw nobodyIn('character image')
+  const [skeletons] = await Promise.all([
+    trackVideo(requiredInput(request, 'motionVideo'), request.frames / request.fps, context),
+    puppeteer.call('cutOut', picture, character)
+  ])
+  if (skeletons.filter(Boolean).length < LEAST_SIGHTINGS) throw nobodyIn('motion video')
   await puppeteer.call('rehearse', skeletons)
-  return head
+  return character.head
 }
 
 export async function makePuppet(request: ClipRequest, context: RenderContext): Promise<void> {
   const photo = await openPhoto(requiredInput(request, 'character').path)
   const plainViews = viewsOf(request, photo.size, WHOLE_PHOTO)
   await withWorker<PuppetCalls, void>(WORKER, context.signal, async (puppeteer) => {
-    const decoding = photo.decode(widthNeeded(plainViews, request.size))
-    const head = await rehearse(puppeteer, decoding, request, context)
+    const picture = await photo.decode(widthNeeded(plainViews, request.size))
+    const head = await rehearse(puppeteer, picture, request, progressPart(context, 0, TRACKING))
     // Where the frame is a crop of the picture, it leaves the head some room above it.
     const y = head.top + 0.32 * plainViews[0]!.height
     const views = viewsOf(request, photo.size, { x: (head.left + head.right) / 2, y, zoom: 1 })
-    const picture = await decoding
-    const onProgress = (fraction: number): void =>
-      context.onProgress(TRACKING + (1 - TRACKING) * fraction)
-    await film(request, { ...context, onProgress }, async () => async (bench) => ({
+    await film(request, progressPart(context, TRACKING, 1), async () => async (bench) => ({
       ...changingPlates(bench, picture, views, (frame, rgb) =>
         puppeteer.call('draw', (frame * TRACKING_RATE) / request.fps, rgb)
       ),

@@ -1,29 +1,42 @@
-import type { SourceFile } from '@photovideo/domain'
+import type { RenderContext, SourceFile } from '@photovideo/domain'
 import { decodeFrames, shrinkToFit } from '@photovideo/media'
-import { withWorker } from '../threads/workerCalls'
-import type { Skeleton } from './skeleton'
-import { TRACKING_RATE } from './tracker'
-import type { TrackerCalls } from './tracker.worker'
+import { sight } from '../cutout/sight'
+import type { Square } from '../people/square'
+import { skeletonOf, type Skeleton } from './skeleton'
 
-const WORKER = new URL('./tracker.worker.ts', import.meta.url)
+/** Poses read for each second of video; frames between them are interpolated. */
+export const TRACKING_RATE = 12
 const LONG_SIDE = 720
 
+/** Searching costs ten times what following does, so it thins out while nobody is found. */
+function isTimeToSearch(framesLost: number): boolean {
+  return framesLost % (framesLost < TRACKING_RATE ? 3 : TRACKING_RATE) === 0
+}
+
 /** A skeleton, or null, for each tracked frame of the video's first `seconds`. */
-export function trackVideo(
+export async function trackVideo(
   video: SourceFile,
   seconds: number,
-  signal: AbortSignal,
-  onProgress: (fraction: number) => void
+  { signal, onProgress }: RenderContext
 ): Promise<(Skeleton | null)[]> {
   const size = shrinkToFit(video, LONG_SIDE)
   const frames = Math.ceil(seconds * TRACKING_RATE)
   const decoding = { size, fps: TRACKING_RATE, frames, pixelFormat: 'rgb24', signal } as const
-  return withWorker<TrackerCalls, (Skeleton | null)[]>(WORKER, signal, async (worker) => {
-    const skeletons = []
-    for await (const data of decodeFrames(video.path, decoding)) {
-      skeletons.push(await worker.call('follow', { ...size, data }))
-      onProgress(skeletons.length / frames)
-    }
-    return skeletons
-  })
+  const skeletons: (Skeleton | null)[] = []
+  let last = null as Square | null
+  let framesLost = 0
+  for await (const data of decodeFrames(video.path, decoding)) {
+    signal.throwIfAborted()
+    const pose = await sight().call(
+      'followPerson',
+      { ...size, data },
+      last,
+      isTimeToSearch(framesLost)
+    )
+    last = pose?.body ?? null
+    framesLost = pose ? 0 : framesLost + 1
+    skeletons.push(pose && skeletonOf(pose.landmarks))
+    onProgress(skeletons.length / frames)
+  }
+  return skeletons
 }

@@ -7,10 +7,11 @@ import {
 } from '@photovideo/domain'
 import { lookAt } from '../cutout/sight'
 import { requiredInput } from '../render/inputs'
-import { withWorker } from '../threads/workerCalls'
+import { connectWorker, type WorkerCalls } from '../threads/workerCalls'
 import type { RetouchCalls, Separation } from './retouch.worker'
 
-const WORKER = new URL('./retouch.worker.ts', import.meta.url)
+/** Kept, since every job has several variations. */
+let darkroom: WorkerCalls<RetouchCalls> | undefined
 
 async function separate(path: string): Promise<Separation> {
   const { subject, depth } = await lookAt(path)
@@ -35,20 +36,13 @@ export async function makeRetouch(request: ClipRequest, context: RenderContext):
       'Retouch found nothing that it can do in your prompt.'
     )
   }
-  await withWorker<RetouchCalls, void>(WORKER, context.signal, async (worker) => {
-    context.onProgress(0.1)
-    const isPartial = edits.some(({ target }) => target !== 'picture')
-    const separation = isPartial ? await separate(basePath) : null
-    context.onProgress(0.5)
-    await worker.call('retouch', {
-      basePath,
-      referencePaths,
-      edits,
-      separation,
-      size,
-      variation,
-      outputPath
-    })
-  })
+  darkroom ??= connectWorker(new URL('./retouch.worker.ts', import.meta.url))
+  context.onProgress(0.1)
+  const isPartial = edits.some(({ target }) => target !== 'picture')
+  const separation = isPartial ? await separate(basePath) : null
+  context.signal.throwIfAborted()
+  context.onProgress(0.5)
+  const order = { basePath, referencePaths, edits, separation, size, variation, outputPath }
+  await darkroom.call('retouch', order)
   context.onProgress(1)
 }

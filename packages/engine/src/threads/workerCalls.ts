@@ -3,8 +3,6 @@ import { UserFacingError } from '@photovideo/domain'
 import { startWorker } from '@photovideo/media'
 import type { Answer, Calls } from './answerCalls'
 
-export { answerCalls } from './answerCalls'
-
 export interface WorkerCalls<Offered extends Calls> {
   call<Name extends keyof Offered & string>(
     name: Name,
