@@ -7,12 +7,13 @@ import {
   type Region,
   type Stage
 } from '@photovideo/domain'
-import { prominenceOf, prominentCore } from '../cutout/findSubject'
+import { prominenceOf } from '../cutout/findSubject'
 import { sight, smallCopy } from '../cutout/sight'
 import type { DepthMap } from '../depth/depthMap'
-import { boundsOf, findBlobs } from '../planes/blobs'
+
 import { resamplePlane, toBytes } from '../planes/filters'
 import { sizeWithArea } from '../planes/pixels'
+import { clamp01 } from './numbers'
 import type { Picture } from './photo'
 
 /** With no subject known: heads are more often above the middle than below it. */
@@ -21,6 +22,12 @@ const SCENERY = { x: 0.5, y: 0.47 }
 /** Above the subject, in views. */
 const HEADROOM = 0.08
 const SURVEYED_CELLS = 16_000
+/** A cell starts to count once it stands out by this, of 255, and counts fully at twice this. */
+const PROMINENT = 40
+/** The share of those cells that may lie above the subject's top. */
+const STRAYS = 0.02
+/** As a share of the photo. */
+const SMALLEST_SURE_SUBJECT = 0.02
 /** A crop that keeps more of the photo than this is not worth looking for faces in. */
 const NEARLY_WHOLE = 0.9
 
@@ -42,15 +49,28 @@ export async function cropToFaces(picture: Picture, stage: Stage): Promise<Regio
   return framedRegion({ x, y, zoom: 1 }, stage)
 }
 
+/** Every cell has a say, by how far it stands out, so that two near-equal photos get one framing. */
 function subjectCentre(depth: DepthMap | null, viewHeight: number): { x: number; y: number } {
   if (!depth) return UNKNOWN_SUBJECT
   const small = toBytes(resamplePlane(depth, sizeWithArea(depth, SURVEYED_CELLS)))
-  const core = prominentCore(prominenceOf(small))
-  if (!core) return SCENERY
-  const [subject] = findBlobs(core, (at) => core.data[at]! > 0)
-  const { left, top, right, bottom } = boundsOf(subject!, core)
-  const y = Math.min((top + bottom) / 2, top + viewHeight * (0.5 - HEADROOM))
-  return { x: (left + right) / 2, y }
+  const { width, height, data } = prominenceOf(small)
+  const say = (at: number): number => clamp01(data[at]! / PROMINENT - 1)
+  let [total, x, y] = [0, 0, 0]
+  for (let at = 0; at < data.length; at++) {
+    total += say(at)
+    x += (say(at) * ((at % width) + 0.5)) / width
+    y += (say(at) * at) / data.length
+  }
+  if (total === 0) return SCENERY
+  let first = 0
+  for (let above = 0; above < total * STRAYS; first++) above += say(first)
+  const top = Math.floor(first / width) / height
+  const sure = clamp01(total / data.length / SMALLEST_SURE_SUBJECT)
+  const toward = (from: number, to: number): number => from + (to - from) * sure
+  return {
+    x: toward(SCENERY.x, x / total),
+    y: toward(SCENERY.y, Math.min(y / total, top + viewHeight * (0.5 - HEADROOM)))
+  }
 }
 
 /** The widest framing within a crop that closes on the subject, and keeps its top in a move's `ends`. */

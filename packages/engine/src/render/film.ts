@@ -24,6 +24,7 @@ import {
   type Relief,
   type Scratch
 } from './recipe'
+import { inTurn, unlessAborted } from './turns'
 import { withBench, type Bench } from './workshop'
 
 /** One picture and the camera's way through it: a view and a plate for each frame. */
@@ -170,16 +171,6 @@ async function streamFrames(
   }
 }
 
-/** Rejects as soon as the signal aborts. The work goes on, since other clips may share it. */
-function unlessAborted<Value>(work: Promise<Value>, signal: AbortSignal): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const abort = (): void => reject(signal.reason)
-    if (signal.aborted) abort()
-    signal.addEventListener('abort', abort, { once: true })
-    work.then(resolve, reject).finally(() => signal.removeEventListener('abort', abort))
-  })
-}
-
 /**
  * Paints a clip and encodes it. The encoder and the painters start up while `prepare` decodes and
  * finds depth; what it returns then lays the pictures out in the heap.
@@ -191,7 +182,7 @@ export function film(
 ): Promise<void> {
   const { outputPath, size, fps, keyframes } = request
   const { signal } = context
-  return withBench(async (bench) => {
+  const shoot = async (bench: Bench): Promise<void> => {
     const encoder = openEncoder({ outputPath, size, fps, keyframes, signal })
     try {
       context.onProgress(PREPARATION / 5)
@@ -201,7 +192,8 @@ export function film(
     } finally {
       encoder.stop()
     }
-  })
+  }
+  return inTurn(size, signal, () => withBench(shoot))
 }
 
 /** From 0 at a clip's first frame to 1 at its last. */

@@ -7,8 +7,6 @@ import type { PainterCalls } from './painter.worker'
 
 /** Encoding a frame takes about three times as long as painting it. */
 const PAINTERS = Math.min(8, Math.ceil(availableParallelism() / 3))
-/** A heap never shrinks, so an idle workshop with one larger than this is replaced. */
-const MOST_IDLE_BYTES = 192 * 1024 * 1024
 
 interface Workshop {
   heap: Heap
@@ -107,9 +105,8 @@ export async function withBench(work: (bench: Bench) => Promise<void>): Promise<
   } finally {
     await Promise.all(pending)
     for (const address of held) workshop.heap.free(address)
-    if (--workshop.users === 0) {
-      if (current === workshop && workshop.heap.bytes > MOST_IDLE_BYTES) current = openWorkshop()
-      if (current !== workshop) for (const { worker } of workshop.painters) void worker.close()
+    if (--workshop.users === 0 && current !== workshop) {
+      for (const { worker } of workshop.painters) void worker.close()
     }
   }
 }
