@@ -19,5 +19,7 @@ export function unusableInput(message: string, cause?: unknown): UserFacingError
 export function blameFile(error: unknown, message: string, signal?: AbortSignal): unknown {
   if (signal?.aborted) return signal.reason
   const explained = explainFullDisk(error)
-  return explained instanceof UserFacingError ? explained : unusableInput(message, error)
+  const isSystemError = explained instanceof Error && 'syscall' in explained
+  if (explained instanceof UserFacingError || isSystemError) return explained
+  return unusableInput(message, error)
 }

@@ -46,7 +46,7 @@ describe('Extend', () => {
       source = await videoAt('sourceVideo', file.path)
     }
     const colours = await frameColours(source.path)
-    expect(colours).toHaveLength(150)
+    expect(colours).toHaveLength(5 * 25)
     expect(Math.max(...colours.map((colour) => colourGap(colour, [80, 160, 208])))).toBeLessThan(4)
     const sound = await readSound(source.path)
     expect(Math.abs(sound.length / SAMPLE_RATE - 5)).toBeLessThan(1 / 30)

@@ -4,7 +4,7 @@ import { readTool } from './runFfmpeg'
 const FIX = 'Install it with "sudo apt install ffmpeg" or "brew install ffmpeg".'
 const NEEDED = {
   '-encoders': ['libx264', 'aac', 'gif'],
-  '-filters': ['zscale', 'tonemap', 'minterpolate', 'palettegen', 'loudnorm']
+  '-filters': ['zscale', 'tonemap', 'palettegen', 'loudnorm']
 }
 
 async function missingFrom(listing: string, names: string[]): Promise<string[]> {

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process'
-import { existsSync, readFileSync, truncateSync, writeFileSync } from 'node:fs'
+import { existsSync, readFileSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs'
 import { LIMITS } from '@photovideo/domain'
 import sharp, { type Sharp } from 'sharp'
 import { describe, expect, it } from 'vitest'
@@ -167,6 +167,17 @@ describe('an unusable picture is refused, with the cause', () => {
         code: 'invalid_input',
         message: expect.stringContaining('cut short')
       })
+    }
+  )
+
+  it.runIf(existsSync('/dev/full')).each(['jpeg', 'png', 'webp'] as const)(
+    'a %s with no room on the disk, which is not its fault',
+    async (format) => {
+      const paths = { path: newPath(), destination: newPath(), previewPath: newPath() }
+      await noisy().resize(300).toFormat(format).toFile(paths.path)
+      symlinkSync('/dev/full', paths.destination)
+      const accepting = acceptUpload({ ...paths, kind: 'image' })
+      await expect(accepting).rejects.toMatchObject({ code: 'disk_full' })
     }
   )
 

@@ -143,6 +143,7 @@ describe('an unusable video is refused, with the cause', () => {
   it.each([
     ['too large', huge, '200.1 MB; the limit is 200 MB'],
     ['too long', () => makeClip(newPath('.mp4'), ['color=s=16x16:r=2:d=60.5']), '60.5 s long'],
+    ['too many frames', () => makeClip(newPath('.mp4'), ['color=s=2x2:r=500:d=30']), 'too many'],
     ['sound only', () => makeClip(newPath('.mp4'), [SOUND]), 'no video track'],
     ['cut before its index', () => cut('.mp4'), 'cut short'],
     ['cut after its index', () => cut('.mp4', ['-movflags', '+faststart']), 'cut short'],

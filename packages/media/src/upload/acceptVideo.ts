@@ -19,6 +19,8 @@ const CUT_SHORT = 'The video is damaged or cut short.'
 const PLAYLIST = /^\W*(#EXTM3U|ffconcat|\[playlist\])|<MPD/i
 /** What the MP4 and Matroska readers log, and then survive, on reaching a premature end. */
 const ENDED_EARLY = /partial file|ended prematurely|Truncating packet|Packet corrupt/i
+const MAX_FPS = 240
+const MAX_FRAMES = MAX_FPS * (LIMITS.videoSeconds + 1)
 const MAX_FRAME_PIXELS = 8192 * 4352
 
 const MP4_AUDIO_CODECS = ['aac', 'mp3', 'alac', 'ac3', 'eac3', 'opus']
@@ -51,6 +53,10 @@ function containerFor({ codec, audio, container }: VideoProbe): { name: string; 
 async function store(upload: Upload): Promise<AcceptedFile> {
   const { path, destination, previewPath, signal } = upload
   const probe = await probeVideo(path, signal)
+  if (probe.frames > MAX_FRAMES) {
+    checkLength(probe.durationSec)
+    throw unusableInput(`The video has too many frames; the limit is ${MAX_FPS} a second.`)
+  }
   if (isCutShort(probe)) throw unusableInput(CUT_SHORT)
   checkLength(probe.durationSec)
   if (probe.width * probe.height > MAX_FRAME_PIXELS) {

@@ -16,6 +16,8 @@ export interface EncoderOptions {
   pixelFormat?: PixelFormat
   /** Scales the frames to this size on the way. */
   outputSize?: Size
+  /** Runs last. */
+  filter?: string
   signal?: AbortSignal
 }
 
@@ -38,7 +40,8 @@ export function openEncoder(options: EncoderOptions): Encoder {
     ...(pixelFormat === 'rgb24' ? [RGB_TO_VIDEO] : []),
     TAG_BT709,
     ...(outputSize ? [`scale=${outputSize.width}:${outputSize.height}:${EXACT_SCALING}`] : []),
-    'setsar=1'
+    'setsar=1',
+    options.filter ?? 'null'
   ]
   const ffmpeg = startTool(
     'ffmpeg',

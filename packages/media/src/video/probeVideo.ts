@@ -14,6 +14,7 @@ export interface VideoProbe extends Size {
   fps: number
   /** When the last frame appears. */
   lastFrameSec: number
+  frameTimes: number[]
   codec: string
   container: string
   colour: { matrix: string; tagged: boolean; fullRange: boolean; hdrTransfer: string | null }
@@ -58,6 +59,8 @@ interface Report {
 }
 
 export const READ_TIME_LIMIT_MS = 60_000
+/** Several times what a minute of slow motion holds; it bounds the memory that a probe takes. */
+const MOST_PACKETS = 100_000
 const MATRICES: Record<string, string> = {
   bt709: 'bt709',
   bt470bg: 'bt601',
@@ -72,7 +75,12 @@ async function readReport(
   withPackets: boolean,
   signal?: AbortSignal
 ): Promise<Report> {
-  const packets = ['-show_entries', 'packet=stream_index,pts_time,dts_time,duration_time,flags']
+  const packets = [
+    '-read_intervals',
+    `%+#${MOST_PACKETS}`,
+    '-show_entries',
+    'packet=stream_index,pts_time,dts_time,duration_time,flags'
+  ]
   const sections = ['-show_streams', '-show_format', ...(withPackets ? packets : [])]
   const args = ['-of', 'json=compact=1', ...sections, ...videoInputArgs(path)]
   const output = await readTool('ffprobe', args, { signal, timeLimitMs: READ_TIME_LIMIT_MS })
@@ -112,7 +120,10 @@ function colourOf(stream: Stream, size: Size): VideoProbe['colour'] {
   }
 }
 
-type Timing = Pick<VideoProbe, 'durationSec' | 'declaredSec' | 'frames' | 'fps' | 'lastFrameSec'>
+type Timing = Pick<
+  VideoProbe,
+  'durationSec' | 'declaredSec' | 'frames' | 'fps' | 'lastFrameSec' | 'frameTimes'
+>
 
 /** Headers mislead on edited and variable-rate clips, so the frames that are shown are counted. */
 function timingOf(report: Report, stream: Stream): Timing {
@@ -135,7 +146,8 @@ function timingOf(report: Report, stream: Stream): Timing {
     declaredSec: ownEnd || alone || durationSec,
     frames: shown.length,
     fps: durationSec > 0 ? shown.length / durationSec : 0,
-    lastFrameSec: last.at
+    lastFrameSec: last.at,
+    frameTimes: shown.map(({ at }) => at)
   }
 }
 

@@ -1,5 +1,7 @@
 import { fileArg, runFfmpeg, type FfmpegOptions } from '../ffmpeg/runFfmpeg'
+import { smoothFrames } from '../interpolate/smoothFrames'
 import { finalVideoArgs } from './finalEncoding'
+import { encodeFrames } from './openEncoder'
 import type { VideoProbe } from './probeVideo'
 import { normaliseVideoFilter, videoInputArgs, type VideoShape } from './videoInput'
 
@@ -13,18 +15,29 @@ export interface TranscodeOptions extends Required<VideoShape>, FfmpegOptions {
   filter?: string
 }
 
+/** ffmpeg's `minterpolate` would do, but it takes several times as long, and gigabytes at 4K. */
+async function* reportedSmoothFrames(
+  path: string,
+  options: TranscodeOptions
+): AsyncGenerator<Uint8Array> {
+  let written = 0
+  for await (const frame of smoothFrames(path, options)) {
+    yield frame
+    options.onProgress?.(++written / options.fps)
+  }
+}
+
 /** Any accepted video's picture, or a stretch of it, in the final encoding. */
 export async function transcodeVideo(path: string, options: TranscodeOptions): Promise<void> {
-  const { probe, size, fps, frames, startSec, outputPath } = options
-  const interpolate = options.interpolate && fps > probe.fps * 1.1
-  const filters = interpolate
-    ? ['tpad=stop=-1:stop_mode=clone', normaliseVideoFilter(probe, { size }), `minterpolate=${fps}`]
-    : [normaliseVideoFilter(probe, options)]
+  const { probe, fps, frames, startSec, outputPath, filter = 'null' } = options
+  if (options.interpolate && fps > probe.fps * 1.1) {
+    return encodeFrames(reportedSmoothFrames(path, options), options)
+  }
   await runFfmpeg(
     [
       ...(startSec ? ['-ss', startSec.toFixed(6)] : []),
       ...[...videoInputArgs(path), '-map', '0:V:0', '-frames:v', String(frames)],
-      ...['-vf', [...filters, options.filter ?? 'null'].join(',')],
+      ...['-vf', `${normaliseVideoFilter(probe, options)},${filter}`],
       ...[...finalVideoArgs({ fps }), fileArg(outputPath)]
     ],
     options

@@ -77,7 +77,7 @@ describe('a model with limits', () => {
 
   it('extends four times with no darkening', async () => {
     const { make } = workshop({ ...SMALL_MODEL, maxFrames: 81 }, darkening)
-    let source = await video('sourceVideo', ['color=0xc88246:s=400x40:d=1'])
+    let source = await video('sourceVideo', ['color=0xc88246:s=400x40:r=30:d=1'])
     for (let round = 0; round < 4; round++) {
       const file = await make({ mode: 'extend', seconds: 1, inputs: [source] })
       source = await videoAt('sourceVideo', file.path)

@@ -1,18 +1,18 @@
-import { joinPieces, probeVideo, transcodeVideo, type SoundPiece } from '@photovideo/media'
+import { joinPieces, transcodeVideo, type SoundPiece } from '@photovideo/media'
 import { makeOnce, scratchPath } from '../keptFiles'
 import { makeTake } from '../makeTake'
-import { sideBySide, sourceVideoOf } from '../production'
+import { sideBySide } from '../production'
+import { readSource } from './readSource'
 import { resultPath, type Recipe } from './recipe'
 
 /** Making a frame takes about this many times as long as transcoding one. */
 const MAKING_WEIGHT = 3
 
 /** The source at the ordered size and rate, then the added part. */
-export const extend: Recipe = async (production, split) => {
-  const { work, size, fps } = production
-  const source = sourceVideoOf(work).path
-  const probe = await probeVideo(source, production.signal)
-  const frames = Math.max(1, Math.round(probe.durationSec * fps))
+export const extend: Recipe = async (ordered, split) => {
+  const { work, size } = ordered
+  const { path: source, probe, fps, frames } = await readSource(ordered)
+  const production = { ...ordered, fps }
   const opening = { path: scratchPath(work, '.mp4'), frames }
   const added = { path: scratchPath(work, '.mp4'), frames: Math.round(work.seconds! * fps) }
   const [openingSec, addedSec] = [opening.frames / fps, added.frames / fps]

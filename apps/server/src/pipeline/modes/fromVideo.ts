@@ -1,15 +1,15 @@
-import { joinPieces, probeVideo } from '@photovideo/media'
+import { joinPieces } from '@photovideo/media'
 import { makeOnce, scratchPath } from '../keptFiles'
 import { makeTake } from '../makeTake'
-import { sourceVideoOf } from '../production'
+import { readSource } from './readSource'
 import { resultPath, type Recipe } from './recipe'
 
 /** Video Edit, Upscale and Motion Control: a new picture, with the source's length and sound. */
-export const fromVideo: Recipe = async (production, split) => {
-  const { work, fps, signal } = production
-  const source = sourceVideoOf(work)
-  const probe = await probeVideo(source.path, signal)
-  const frames = Math.max(1, Math.round(probe.durationSec * fps))
+export const fromVideo: Recipe = async (ordered, split) => {
+  const { work, signal } = ordered
+  const source = await readSource(ordered)
+  const { probe, fps, frames } = source
+  const production = { ...ordered, fps }
   const seconds = frames / fps
   const report = split([1])
   const take = { name: 'video', frames, onProgress: (fraction: number) => report(0, fraction) }
