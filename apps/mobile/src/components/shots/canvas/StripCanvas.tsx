@@ -44,7 +44,13 @@ function Tile({ film, scene, selected, motion, index, scale }: TileProps): React
     const frame = { width: TILE_HEIGHT * film.aspect, height: TILE_HEIGHT }
     // A shot that continues starts on its neighbour's framing, and only ends on its own.
     const view = viewUniforms(shot, shot.join === 'continue' ? 1 : 0.5, 1, frame)
-    return scene && paintScene(scene, [view], { ...frame, width: filmSeconds(film) * scale })
+    return (
+      scene &&
+      paintScene(scene, [{ ...view, motion: [0, 0, 0] }], {
+        ...frame,
+        width: filmSeconds(film) * scale
+      })
+    )
   }, [film, index, scene, scale])
   return (
     <Group transform={transform} zIndex={zIndex}>

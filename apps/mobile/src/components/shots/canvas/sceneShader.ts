@@ -22,6 +22,8 @@ float2 project(float2 uv, float nearness) {
 }
 
 float firstSurface(float2 uv) {
+  // With no parallax every depth lands on the same point, and the search can be spared.
+  if (dot(motion, motion) == 0.0) return ${PIVOT};
   float stride = 1.0 / ${DEPTH_STEPS}.0;
   float gapBefore = 0.0;
   for (int step = 0; step <= ${DEPTH_STEPS}; step++) {
