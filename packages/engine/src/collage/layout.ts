@@ -9,7 +9,8 @@ export interface Spot extends Region {
 
 /** A camera move crops the canvas's rim, so subjects keep inside this margin. */
 const MARGIN = 0.11
-const NEARNESS = { back: 165, front: 235 }
+/** Just before the background: a wider gap stretches it visibly around each subject. */
+const NEARNESS = { back: 150, front: 185 }
 
 /** How many of `count` go in each row, so that cells are about `cellShape` wide for their height. */
 function rowsOf(count: number, canvas: Size, cellShape: number): number[] {

@@ -33,7 +33,8 @@ const BACKGROUND_NEARNESS = { alone: 255, behindSubjects: 130 }
 /** How much neighbouring panels overlap, as a share of the smaller side of one. */
 const SEAM = 0.22
 const CUT_EDGE_FADE = 0.14
-const SUBJECT_RELIEF = 20
+const LEAST_RISE = 0.33
+const SUBJECT_RELIEF = 12
 
 function pixelBox(
   { left, top, right, bottom }: Region,
@@ -102,10 +103,14 @@ export async function subjectPiece(path: string, spot: Spot, canvas: Size): Prom
   const crop = pixelBox(bounds, await uprightSize(picture))
   const isCutAt = (edge: keyof Region): boolean =>
     subject !== null && Math.abs(bounds[edge] - WHOLE[edge]) < 0.005
-  // A figure that the photo cuts off at the waist rises from the canvas's own foot.
-  const rises = isCutAt('bottom') && spot.isFrontRow
-  const place = pixelBox(rises ? { ...spot, bottom: 1 } : spot, canvas)
-  const scale = Math.min(place.width / crop.width, place.height / crop.height)
+  // A figure that the photo cuts off at the waist rises from the canvas's own foot, if it is tall
+  // enough to stay in view when the camera crops that.
+  const tall = pixelBox({ ...spot, bottom: 1 }, canvas)
+  const scaleIn = (box: Size): number => Math.min(box.width / crop.width, box.height / crop.height)
+  const rises =
+    isCutAt('bottom') && spot.isFrontRow && crop.height * scaleIn(tall) > LEAST_RISE * canvas.height
+  const place = rises ? tall : pixelBox(spot, canvas)
+  const scale = scaleIn(place)
   const [width, height] = [crop.width, crop.height].map((side) =>
     Math.max(1, Math.round(side * scale))
   ) as [number, number]

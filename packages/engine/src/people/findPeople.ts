@@ -28,11 +28,17 @@ export function closerLooks({ width, height }: Size): Square[] {
  * The people within some squares, largest first. The detector and the landmark model must agree on
  * each: either alone finds people in dogs and plants. Only for worker threads.
  */
-export async function findPeople(picture: RgbPixels, looks: readonly Square[]): Promise<Pose[]> {
+export async function findPeople(
+  picture: RgbPixels,
+  looks: readonly Square[],
+  most = MOST_PEOPLE
+): Promise<Pose[]> {
   const detections: Detection[] = []
   for (const look of looks) detections.push(...(await detectBodies(picture, look)))
   const people: Pose[] = []
-  for (const { face, body } of distinctDetections(detections).slice(0, MOST_PEOPLE)) {
+  const likeliest = distinctDetections(detections).slice(0, MOST_PEOPLE)
+  for (const { face, body } of likeliest.sort((a, b) => b.body.side - a.body.side)) {
+    if (people.length === most) break
     const pose = await readPose(picture, body, 'careful')
     if (!pose || pose.presence < SURE_PRESENCE) continue
     if (distance(pose.landmarks[NOSE]!, face) < face.side) people.push(pose)

@@ -11,7 +11,7 @@ export async function followPerson(
 ): Promise<Pick<Pose, 'landmarks' | 'body'> | null> {
   let pose = last ? await readPose(frame, last, 'quick') : null
   for (const looks of maySearch ? [[wholePicture(frame)], closerLooks(frame)] : []) {
-    pose ??= (await findPeople(frame, looks))[0] ?? null
+    pose ??= (await findPeople(frame, looks, 1))[0] ?? null
   }
   return pose && { landmarks: pose.landmarks, body: pose.body }
 }

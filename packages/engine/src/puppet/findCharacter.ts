@@ -18,7 +18,7 @@ export async function findCharacter(
   depth: Plane | null
 ): Promise<Character | null> {
   const person =
-    (await readScene(small, depth)).people[0] ?? (await findPeople(small, closerLooks(small)))[0]
+    (await readScene(small, depth)).people[0] ?? (await findPeople(small, closerLooks(small), 1))[0]
   if (!person) return null
   const mask = maskOfPeople(small, depth, [person])
   return { landmarks: person.landmarks, mask, head: headOfPerson(person, small, mask) }
