@@ -162,6 +162,16 @@ describe('the web', () => {
     expect((await fetch(`${suite.server.url}/health`, { method: 'HEAD' })).status).toBe(204)
   })
 
+  it('keeps jobs out of caches, and has them emptied on deletion', async () => {
+    const user = await newUser()
+    const { id, thumbnailUrl } = await suite.finishedVideo(user)
+    const headers = { authorization: `Bearer ${user.token}` }
+    expect((await get('/jobs', headers)).headers.get('cache-control')).toBe('no-store')
+    expect((await get(thumbnailUrl!)).headers.get('cache-control')).toMatch(/^private, max-age/)
+    const deleted = await fetch(`${user.url}/jobs/${id}`, { method: 'DELETE', headers })
+    expect(deleted.headers.get('clear-site-data')).toBe('"cache"')
+  })
+
   it('lets a local dev server call, and no other site', async () => {
     const allowed = async (origin: string) => {
       const headers = { origin, 'access-control-request-method': 'PUT' }

@@ -31,6 +31,9 @@ export const OPEN = { security: [] }
 
 export const NO_CONTENT = { response: { 204: z.null().describe('Done') } }
 
+/** For a deletion's answer: a page has no other way to drop the files that its browser cached. */
+export const FORGET_CACHED = { 'clear-site-data': '"cache"' }
+
 export const byId = z.object({ id: z.uuid().toLowerCase() })
 
 export function perMinute(max: number): FastifyContextConfig {

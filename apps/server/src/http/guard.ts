@@ -8,7 +8,9 @@ import type { Api } from './api'
 /** Asks for a token and limits the rate on every route added after this. */
 export async function guardRoutes(api: Api, { db, limits }: Services): Promise<void> {
   api.decorateRequest('install')
-  api.addHook('onRequest', async (request) => {
+  api.addHook('onRequest', async (request, reply) => {
+    // Answers hold prompts, which a device's HTTP cache would keep after their job is deleted.
+    reply.header('cache-control', 'no-store')
     if (request.routeOptions.schema?.security?.length === 0) return
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1]
     const install = token && (await findInstall(db, token))

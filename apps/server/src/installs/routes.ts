@@ -2,7 +2,7 @@ import { installSchema, newInstallSchema } from '@photovideo/domain'
 import { eq } from 'drizzle-orm'
 import { installs } from '../db/schema'
 import { notFound } from '../errors'
-import { byId, NO_CONTENT, OPEN, type Api } from '../http/api'
+import { byId, FORGET_CACHED, NO_CONTENT, OPEN, type Api } from '../http/api'
 import { deleteAllJobs } from '../jobs/deleteJob'
 import type { Services } from '../services'
 import { HOUR } from '../time'
@@ -30,7 +30,7 @@ export function installRoutes(api: Api, services: Services): void {
       if (params.id !== install.id) throw notFound('install')
       await services.db.update(installs).set({ pushToken: null }).where(eq(installs.id, install.id))
       await deleteAllJobs(services, install.id)
-      return reply.code(204).send(null)
+      return reply.code(204).headers(FORGET_CACHED).send(null)
     }
   )
 }

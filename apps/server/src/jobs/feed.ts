@@ -32,8 +32,12 @@ export async function readFeed(
   install: InstallRecord,
   since: number
 ): Promise<Feed> {
+  if (since === install.lastChange) {
+    const wallet = viewWallet(await readWallet(services.db, install.walletId))
+    return { jobs: [], deletedIds: [], cursor: String(since), hasMore: false, wallet }
+  }
   // A cursor from the future means that the database was restored from a backup.
-  const after = since <= install.lastChange ? since : 0
+  const after = since < install.lastChange ? since : 0
   return inSnapshot(services.db, async (tx) => {
     const changed = await tx
       .select()
@@ -48,7 +52,11 @@ export async function readFeed(
     const pageEnd = deletionsEnd ?? jobsEnd
     const onPage = ({ change }: { change: number }): boolean => change <= (pageEnd ?? Infinity)
     const page = await withFiles(tx, changed.filter(onPage))
-    const lastSeen = Math.max(after, changed.at(-1)?.change ?? 0, deletions.at(-1)?.change ?? 0)
+    const lastSeen = Math.max(
+      install.lastChange,
+      changed.at(-1)?.change ?? 0,
+      deletions.at(-1)?.change ?? 0
+    )
     return {
       jobs: page.map((job) => viewJob(services, job)),
       deletedIds: deletions.filter(onPage).map(({ jobId }) => jobId),

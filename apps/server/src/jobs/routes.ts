@@ -10,7 +10,7 @@ import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import { inSnapshot } from '../db/database'
 import { notFound } from '../errors'
-import { byId, NO_CONTENT, type Api } from '../http/api'
+import { byId, FORGET_CACHED, NO_CONTENT, type Api } from '../http/api'
 import type { Services } from '../services'
 import { deleteJob } from './deleteJob'
 import { readFeed } from './feed'
@@ -114,7 +114,7 @@ export function jobRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       if (!(await deleteJob(services, keyOf(request)))) throw notFound('job')
-      return reply.code(204).send(null)
+      return reply.code(204).headers(FORGET_CACHED).send(null)
     }
   )
 }
