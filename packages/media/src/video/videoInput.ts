@@ -16,6 +16,9 @@ export const RGB_TO_VIDEO = `scale=out_color_matrix=bt709:out_range=tv:${EXACT_S
 export const VIDEO_TO_RGB = `scale=in_color_matrix=bt709:in_range=tv:${EXACT_SCALING},format=rgb24`
 export const TAG_BT709 = 'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709'
 
+/** Where the `colorspace` filter's name for a matrix is not the `scale` filter's. */
+const COLORSPACE_NAMES: Record<string, string> = { bt601: 'smpte170m', bt2020: 'bt2020nc' }
+
 export interface VideoShape {
   size: Size
   /** Absent: every frame, as it comes. */
@@ -34,8 +37,13 @@ function cropToShape(source: Size, target: Size): string[] {
 function toStandardColour({ colour }: VideoFormat, { width, height }: Size): string[] {
   const resize = `scale=${width}:${height}:${EXACT_SCALING}`
   if (!colour.hdrTransfer) {
-    const from = `in_color_matrix=${colour.matrix}:in_range=${colour.fullRange ? 'pc' : 'tv'}`
-    return [`${resize}:${from}:out_color_matrix=bt709:out_range=tv`]
+    const { matrix, fullRange } = colour
+    const from = `in_color_matrix=${matrix}:in_range=${fullRange ? 'pc' : 'tv'}`
+    const resized = `${resize}:${from}:out_color_matrix=${matrix}:out_range=tv`
+    if (matrix === 'bt709') return [resized]
+    // `scale` can change the matrix too, but goes through RGB and takes twenty times as long.
+    const space = `ispace=${COLORSPACE_NAMES[matrix] ?? matrix}:irange=tv:range=tv`
+    return [resized, 'format=yuv420p', `colorspace=all=bt709:iall=bt709:${space}`]
   }
   // 203 nits is HDR's reference white (ITU-R BT.2408); highlights above it are rolled off.
   return [
