@@ -13,10 +13,12 @@ const FAKES = {
   'expo-video': 'video'
 }
 
-const project = (platform, testMatch) => ({
+const project = (platform, testMatch, leftToTheOther) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
+  testPathIgnorePatterns: [`/test/${leftToTheOther}.test`],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/jest/transformer.js', { platform }] },
   runtime: '<rootDir>/test/jest/runtime.js',
   testEnvironment: '<rootDir>/test/jest/environment.js',
   setupFiles: [
@@ -42,10 +44,11 @@ const project = (platform, testMatch) => ({
 })
 
 // Pure logic (`.ts`) is the same everywhere, so it runs once; screens (`.tsx`) run for each platform.
+// Two long suites have no code that differs by platform, so each platform takes one.
 module.exports = {
   projects: [
-    project('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}']),
-    project('android', ['<rootDir>/{src,test}/**/*.test.tsx'])
+    project('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'], 'resilience'),
+    project('android', ['<rootDir>/{src,test}/**/*.test.tsx'], 'composer')
   ],
   testTimeout: 300_000
 }

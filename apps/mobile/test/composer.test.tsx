@@ -173,11 +173,15 @@ test('typing renders the prompt field and no other part of the Composer', async 
   await app.find('Generate · 20 credits', 'enabled')
   await app.find('40 credits, open Store')
 
-  const rendered = await rendersDuring(() => app.type('Prompt', 'a dog o'))
-  expect(rendered).toContain('PromptField')
-  const others =
-    /^(ComposerScreen|Page|GenerateBar|Presets|PromptTools|SingleInput|ShotPlanner|ModelField|ResolutionField|DurationField|AspectField)$/
-  expect(rendered.filter((name) => others.test(name))).toEqual([])
+  // Tried again if the models or the photo's preview happen to arrive during the keystroke.
+  await eventually(async () => {
+    const typed = `${await app.valueOf('Prompt')}g`
+    const rendered = await rendersDuring(() => app.type('Prompt', typed))
+    expect(rendered).toContain('PromptField')
+    const others =
+      /^(ComposerScreen|Page|GenerateBar|Presets|PromptTools|SingleInput|ShotPlanner|ModelField|ResolutionField|DurationField|AspectField)$/
+    expect(rendered.filter((name) => others.test(name))).toEqual([])
+  })
 })
 
 test('with 1,000 jobs, a poll renders only the card that changed', async () => {

@@ -41,12 +41,13 @@ export const PATIENCE_MS = Number(process.env.TEST_PATIENCE_MS ?? 120_000)
 /** Tries until the attempt stops throwing. */
 export async function eventually<Value>(attempt: () => Value | Promise<Value>): Promise<Value> {
   const deadline = Date.now() + PATIENCE_MS
-  for (;;) {
+  // Each try searches the whole screen, so a long wait slows down to leave the CPU to the server.
+  for (let pause = 30; ; pause = Math.min(500, pause * 1.5)) {
     try {
       return await attempt()
     } catch (error) {
       if (Date.now() > deadline) throw error
-      await new Promise((resolve) => setTimeout(resolve, 100))
+      await new Promise((resolve) => setTimeout(resolve, pause))
     }
   }
 }
