@@ -10,6 +10,7 @@ import type { Locator, Page } from 'playwright-core'
 import sharp from 'sharp'
 import { startTestServer } from '../apps/server/src/testing/startTestServer'
 import { launchChromium, PHONE_SCREEN, WEB_BUILD } from '../e2e/testing/chromium'
+import { tourMultiShot } from './multiShotTour'
 import { buildWeb } from './setup/buildWeb'
 import { ROOT, runStep } from './setup/commands'
 
@@ -90,6 +91,10 @@ async function tour(page: Page, photos: string): Promise<void> {
   await button(/Photo to Video/).click()
   await button('Pause').waitFor()
   await capture('result', 2000)
+
+  await button('Back').click()
+  await compose(LEAD_PHOTO)
+  await tourMultiShot(page, capture)
 }
 
 await buildWeb()

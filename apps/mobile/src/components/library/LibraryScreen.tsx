@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { Banner } from '@/components/ui/Banner'
 import { Chip, ChipRow } from '@/components/ui/Chip'
 import { CreditChip } from '@/components/ui/CreditChip'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -41,16 +40,19 @@ function EmptyLibrary(): ReactElement {
       </View>
     )
   }
+  if (online && status === 'failed') {
+    return (
+      <EmptyState
+        icon="circle-alert"
+        title="Your library couldn't be loaded"
+        message="The server did not answer properly."
+        action={{ title: 'Try again', onPress: refreshFeed }}
+      />
+    )
+  }
   return (
     <>
       <OfflineBanner />
-      {online && status === 'failed' && (
-        <Banner
-          tone="danger"
-          title="Your library couldn't be loaded"
-          action={{ title: 'Try again', onPress: refreshFeed }}
-        />
-      )}
       <EmptyState
         icon="layout-grid"
         title="Nothing yet — create your first video"

@@ -43,7 +43,7 @@ function Unavailable({
       <EmptyState
         inline
         icon="hourglass"
-        title={`Kept for ${LIMITS.retentionDays} days`}
+        title={`Removed after ${LIMITS.retentionDays} days`}
         message={`This result has ${EXPIRED_NOTE}.`}
       />
     )

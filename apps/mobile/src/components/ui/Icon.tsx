@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { colors, type ColorName } from '@/theme'
 import { ICONS, type IconName } from './icons'
 
@@ -12,7 +12,12 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 22, color = 'bright', filled }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'bright',
+  filled
+}: IconProps): ReactElement {
   const Glyph = ICONS[name]
   return (
     <Glyph
@@ -24,4 +29,4 @@ export function Icon({ name, size = 22, color = 'bright', filled }: IconProps): 
       style={{ flexShrink: 0 }}
     />
   )
-}
+})
