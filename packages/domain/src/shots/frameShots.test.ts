@@ -107,6 +107,6 @@ test('a given framing is left alone, and shots with no aim get film grammar', ()
     photo: TWELVE_MEGAPIXELS,
     output: { width: 640, height: 480 }
   })
-  expect(plan.map((shot) => shot.framing!.zoom)).toEqual([1, 2.2, 7])
+  expect(plan.map((shot) => shot.framing!.zoom)).toEqual([1, 1.9, 7])
   expect(plan[2]).toEqual(bare[2])
 })

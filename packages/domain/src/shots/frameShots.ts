@@ -121,8 +121,10 @@ function spareHeads(framing: Framing, heads: readonly Region[], sizes: Sizes): F
   }, framing)
 }
 
-/** Where to look when the photo has not been read: a little above the middle. */
+/** Where to look when the photo has not been read: a little above the middle, where heads are. */
 const PLAIN_SUBJECT: Point = { x: 0.5, y: 0.4 }
+const PLAIN_HEAD: Region = { left: 0.42, top: 0.25, right: 0.58, bottom: 0.55 }
+const CLOSEST_PLAIN_ZOOM = 1.9
 const THIRDS = [
   { x: 0.3, y: 0.35 },
   { x: 0.7, y: 0.35 },
@@ -143,9 +145,10 @@ function candidatesFor(
   suggestions: readonly SuggestedFraming[],
   sizes: Sizes
 ): Record<ShotSize, Framing[]> {
-  const closest = Math.min(CLOSEST_AUTOMATIC_ZOOM, sharpestZoom(sizes))
+  const plain = suggestions.length === 0
+  const closest = Math.min(plain ? CLOSEST_PLAIN_ZOOM : CLOSEST_AUTOMATIC_ZOOM, sharpestZoom(sizes))
   const closeZoom = Math.min(closest, 2.2)
-  const mediumZoom = closest > 1.9 ? 1.55 : Math.min(closest, 1.5)
+  const mediumZoom = closest >= 2 ? 1.55 : Math.min(closest, 1.5)
   const widest = widestView(sizes.photo, sizes.output)
   const ofKind = (wanted: SuggestedFraming['kind']): SuggestedFraming[] =>
     suggestions.filter(({ kind }) => kind === wanted)
@@ -153,7 +156,7 @@ function candidatesFor(
   const subject = found ?? PLAIN_SUBJECT
 
   // Where a whole head would keep the camera back, closer shots look at its features.
-  const heads = headsOf(suggestions)
+  const heads = plain ? [PLAIN_HEAD] : headsOf(suggestions)
   const headsWithin = (zoom: number): Region[] =>
     heads.map((head) => (zoomToHold(head, sizes) < zoom ? featuresOf(head) : head))
   const view = ({ x, y }: Point, zoom: number, guarded: Region[], keep?: Region): Framing => {

@@ -1,4 +1,4 @@
-import type { Job } from '@photovideo/domain'
+import { isUnfinished, type Job } from '@photovideo/domain'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Text } from '@/components/ui/Text'
@@ -8,9 +8,11 @@ import { describeProgress } from './model/describe'
 export function ShotProgressStrip({ job }: { job: Job }): ReactElement | null {
   const { shotPlan, status } = job
   if (!shotPlan) return null
-  const shotProgress = shotPlan.map((_, index) =>
-    status === 'succeeded' ? 100 : (job.shotProgress[index] ?? 0)
-  )
+  const shotProgress = shotPlan.map((_, index) => {
+    const progress = status === 'succeeded' ? 100 : (job.shotProgress[index] ?? 0)
+    // Of a failed job, only whole shots are kept.
+    return progress >= 100 || isUnfinished(status) ? progress : 0
+  })
   const line = describeProgress({ status, shotProgress })
   return (
     <View className="gap-1.5">

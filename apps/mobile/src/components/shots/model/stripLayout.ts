@@ -48,6 +48,7 @@ export function dropPlace(edges: readonly number[], lifted: number, movedSeconds
   let place = lifted
   while (place < edges.length - 2 && edges[lifted + 1]! + movedSeconds > middleOf(place + 1))
     place++
+  if (place > lifted) return place
   while (place > 0 && edges[lifted]! + movedSeconds < middleOf(place - 1)) place--
   return place
 }

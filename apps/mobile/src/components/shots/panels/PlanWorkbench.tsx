@@ -57,7 +57,8 @@ export function PlanWorkbench(props: PlanWorkbenchProps): ReactElement {
     if (!framed) keepFramings()
   }, [framed, framings])
 
-  const settled = photo.status === 'plain' || (photo.status === 'ready' && framed)
+  const settled =
+    photo.status === 'plain' || (photo.status === 'ready' && (framed || !framings?.length))
   const showFilm = useEffectEvent(() => {
     const plays = playsNext.current && settled
     if (plays) playsNext.current = false
