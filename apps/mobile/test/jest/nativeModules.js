@@ -22,3 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(120)
   }
 })
+
+// React records a stack for each element that it creates, and jest's 100 frames make that slow.
+Error.stackTraceLimit = 12
