@@ -24,10 +24,11 @@ export async function makeGif(options: {
     return `[0:V:0]${normaliseVideoFilter(probe, { size, fps, frames })},${VIDEO_TO_RGB}`
   }
   // Two passes, since one would hold every frame in memory until the palette was known.
+  // The first needs only a sample, so it skips the frames that no other frame depends on.
   const palette = await readTool(
     'ffmpeg',
     [
-      ...videoInputArgs(videoPath),
+      ...['-skip_frame', 'noref', ...videoInputArgs(videoPath)],
       ...[
         '-filter_complex',
         `${sampled(2)},palettegen`,
