@@ -22,6 +22,7 @@ const list = z
 const environmentSchema = z.object({
   DATABASE_URL: z.string().optional(),
   PHOTOVIDEO_LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  PHOTOVIDEO_STAND_IN_STEP_MS: z.coerce.number().nonnegative().optional(),
   PHOTOVIDEO_TRUSTED_PROXIES: list,
   PHOTOVIDEO_CORS_ORIGINS: list
 })

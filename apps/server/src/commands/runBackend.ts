@@ -44,9 +44,13 @@ async function openBackend(flags: BackendFlags): Promise<ServiceOptions> {
   const { dataDir, models, standIn, forceFailure = false } = flags
   if (forceFailure && !standIn) refuse('--force-failure needs --stand-in.')
   if (standIn && models) refuse('--stand-in is never mixed with real models: leave out --models.')
-  const { DATABASE_URL, PHOTOVIDEO_LOG_LEVEL, limits } = readEnvironment(process.env)
+  const environment = readEnvironment(process.env)
+  const { DATABASE_URL, PHOTOVIDEO_LOG_LEVEL, limits } = environment
+  const stepMs = environment.PHOTOVIDEO_STAND_IN_STEP_MS
   await checkFfmpeg()
-  const studio = await openStudio(standIn ? { standIn: { forceFailure } } : { modelsFile: models })
+  const studio = await openStudio(
+    standIn ? { standIn: { forceFailure, stepMs } } : { modelsFile: models }
+  )
   return { dataDir, databaseUrl: DATABASE_URL, studio, limits, log: openLog(PHOTOVIDEO_LOG_LEVEL) }
 }
 

@@ -11,8 +11,8 @@ import { serve, work, type ServeFlags } from './runBackend'
 vi.mock('../providers/openStudio')
 
 describe('photovideo serve', () => {
-  it('refuses test receipts, refunds a forced failure, and keeps its folder to itself', async () => {
-    const deployment = await useDeployment('embedded')
+  it('refuses test receipts, refunds a forced failure, and keeps its folder to itself', async (test) => {
+    const deployment = await useDeployment('embedded', test)
     const server = await deployment.serve('--force-failure')
     const rival = deployment.serve()
     expect(server.url).toMatch(/^http:\/\/127\.0\.0\.1:/)

@@ -1,4 +1,4 @@
-import { onTestFinished } from 'vitest'
+import type { TestContext } from 'vitest'
 import { openEmbedded } from '../db/openEmbedded'
 import { openPostgres } from '../db/openPostgres'
 import { openLog } from '../log'
@@ -6,8 +6,10 @@ import { runPhotovideo, type Photovideo } from './runPhotovideo'
 import { createTestStorage } from './startTestServer'
 import type { DatabaseKind } from './testDatabases'
 
+const QUICK = { PHOTOVIDEO_STAND_IN_STEP_MS: '100', PHOTOVIDEO_LITTER_SECONDS: '15' }
+
 /** Real stand-in processes on one data folder and database, all gone when the test ends. */
-export async function useDeployment(database: DatabaseKind, env: NodeJS.ProcessEnv = {}) {
+export async function useDeployment(database: DatabaseKind, { onTestFinished }: TestContext) {
   const { dataDir, databaseUrl, remove } = await createTestStorage(database)
   const processes: Promise<Photovideo>[] = []
   const closers: (() => Promise<void>)[] = []
@@ -19,7 +21,7 @@ export async function useDeployment(database: DatabaseKind, env: NodeJS.ProcessE
 
   function start(...args: string[]) {
     const all = [...args, '--stand-in', '--data-dir', dataDir]
-    processes.push(runPhotovideo(all, { ...env, DATABASE_URL: databaseUrl }))
+    processes.push(runPhotovideo(all, { ...QUICK, DATABASE_URL: databaseUrl }))
     return processes.at(-1)!
   }
 

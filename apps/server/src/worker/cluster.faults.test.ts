@@ -8,8 +8,8 @@ import { TestUser, textOrder, until } from '../testing/TestUser'
 import { useDeployment } from '../testing/useDeployment'
 
 describe.runIf(POSTGRES_URL)('two APIs and three workers on PostgreSQL', () => {
-  it('finish 200 jobs once each while one worker is killed', async () => {
-    const deployment = await useDeployment('postgres')
+  it('finish 200 jobs once each while one worker is killed', async (test) => {
+    const deployment = await useDeployment('postgres', test)
     const apis = await Promise.all([1, 2].map(() => deployment.serve('--no-worker')))
     const urls = apis.map(({ url }) => url)
     const db = await deployment.openDb()

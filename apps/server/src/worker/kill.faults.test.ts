@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { setTimeout as pause } from 'node:timers/promises'
 import { promisify } from 'node:util'
 import { sql } from 'drizzle-orm'
-import { describe, expect, it } from 'vitest'
+import { describe, it } from 'vitest'
 import { jobFiles } from '../storage/jobFiles'
 import { auditBooks } from '../testing/auditBooks'
 import { filesIn, makePhoto } from '../testing/fixtures'
@@ -14,7 +14,7 @@ import { photoOrder, TestUser, until } from '../testing/TestUser'
 import { useDeployment } from '../testing/useDeployment'
 
 /** Each job is interrupted three times, which makes 21 kills in all. */
-const JOBS = POSTGRES_URL ? { embedded: 4, postgres: 3 } : { embedded: 7, postgres: 0 }
+const JOBS = POSTGRES_URL ? { embedded: 3, postgres: 4 } : { embedded: 7, postgres: 0 }
 
 const photo = await makePhoto('640x480')
 
@@ -25,9 +25,10 @@ async function ffmpegsIn(dataDir: string) {
   return stdout.split('\n').filter((line) => line.includes('ffmpeg') && line.includes(dataDir))
 }
 
-describe.each(DATABASES)('kill -9 on the %s database', (database) => {
-  it('loses nothing and leaves nothing, during upload, render and settlement', async () => {
-    const deployment = await useDeployment(database, { PHOTOVIDEO_LITTER_SECONDS: '10' })
+describe.concurrent.each(DATABASES)('kill -9 on the %s database', (database) => {
+  it('loses nothing and leaves nothing, during upload, render and settlement', async (test) => {
+    const { expect } = test
+    const deployment = await useDeployment(database, test)
     const { dataDir } = deployment
     const files = jobFiles(dataDir)
     const shared = database === 'postgres' ? await deployment.openDb() : null
