@@ -1,11 +1,11 @@
 import { openSync, readFileSync, mkdirSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
-import { ensureDepthWeights } from '@photovideo/engine'
+import { ensureDepthWeights, prepareRenderer } from '@photovideo/engine'
 import pLimit from 'p-limit'
 import { buildServer } from './setup/buildServer'
 import { buildWeb } from './setup/buildWeb'
-import { fail, MOBILE, ROOT, runCommand } from './setup/commands'
+import { BUILD_ENV, fail, MOBILE, ROOT, runCommand } from './setup/commands'
 import { ensurePrograms } from './setup/programs'
 
 interface Check {
@@ -24,7 +24,11 @@ const CHECKS: Check[] = [
   { name: 'packages and server', command: ['vitest', 'run', workers] },
   { name: 'browser', command: ['vitest', 'run', '-c', 'e2e/vitest.config.ts'], after: buildWeb },
   { name: 'app on iOS and Android', command: ['jest', workers], cwd: MOBILE },
-  { name: 'phone bundles', command: ['npm', 'run', '-s', 'export:native'], cwd: MOBILE },
+  {
+    name: 'phone bundles',
+    command: ['npm', 'run', '-s', 'export:native', '--', '--no-minify'],
+    cwd: MOBILE
+  },
   { name: 'ESLint', command: ['eslint', '--max-warnings=0', '.'] },
   { name: 'types', command: ['tsc', '-p', '.'] },
   { name: 'app types', command: ['tsc', '-p', 'apps/mobile'] },
@@ -37,7 +41,7 @@ async function passes({ name, command, cwd = ROOT, after }: Check): Promise<bool
   await after?.()
   const logPath = join(LOGS, `${name}.log`)
   const log = openSync(logPath, 'w')
-  const status = await runCommand(command, { cwd, stdio: ['ignore', log, log] })
+  const status = await runCommand(command, { cwd, env: BUILD_ENV, stdio: ['ignore', log, log] })
   const seconds = Math.round((Date.now() - start) / 1000)
   console.log(
     `${readFileSync(logPath, 'utf8')}${status === 0 ? '✓' : '✗'} ${name} (${seconds} s)\n`
@@ -49,7 +53,7 @@ await ensurePrograms(['ffmpeg', 'exiftool', 'openssl'])
 if (!process.env.CHROMIUM_PATH) await ensurePrograms(['chromium'])
 const depth = await ensureDepthWeights({})
 if (!depth.ready) fail(depth.reason)
-await buildServer()
+await Promise.all([buildServer(), prepareRenderer()])
 mkdirSync(LOGS, { recursive: true })
 
 const inTurn = pLimit(2)

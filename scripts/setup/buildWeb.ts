@@ -1,5 +1,5 @@
 import { buildIfStale, sourceFiles } from './buildIfStale'
-import { MOBILE, runStep, TOOL_ENV } from './commands'
+import { BUILD_ENV, MOBILE, runStep } from './commands'
 
 export function buildWeb(): Promise<void> {
   return buildIfStale({
@@ -9,7 +9,7 @@ export function buildWeb(): Promise<void> {
     run() {
       console.error("Building the app's web version…")
       // This build is served by the API itself, whatever address a phone build is given.
-      const env = { ...TOOL_ENV, EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1' }
+      const env = { ...BUILD_ENV, EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1' }
       return runStep(['npm', 'run', '-s', 'export:web'], { cwd: MOBILE, env })
     }
   })

@@ -14,6 +14,12 @@ export const TOOL_ENV: NodeJS.ProcessEnv = {
   npm_config_global: 'false'
 }
 
+/** Compilers make much short-lived garbage, and collect it less often with room for it. */
+export const BUILD_ENV: NodeJS.ProcessEnv = {
+  ...TOOL_ENV,
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`
+}
+
 export function isOnPath(program: string): boolean {
   return spawnSync('sh', ['-c', 'command -v "$0"', program]).status === 0
 }
