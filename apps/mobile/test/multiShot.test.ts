@@ -1,3 +1,4 @@
+// A .ts file, so that it runs once: no Multi-shot code differs between iOS and Android.
 import { fireEvent, screen } from '@testing-library/react-native'
 import { launchPhone } from './launchPhone'
 import { accountOf } from './support/device'
