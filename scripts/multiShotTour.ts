@@ -25,7 +25,7 @@ export async function tourMultiShot(
   await page.getByText(/^Shot \d of 4/).waitFor()
   await page.getByRole('progressbar').first().waitFor({ state: 'detached' })
   await page
-    .getByTestId(/^Open result/)
+    .getByTestId(/^Open result.*Wide shot/)
     .first()
     .click()
   await tile(page, 3).click()
