@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs'
-import { mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises'
+import { existsSync, mkdtempSync } from 'node:fs'
+import { readFile, rm, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { ClipRequest } from '@photovideo/domain'
 import type { ClipContext } from '../providers/provider'
@@ -29,7 +29,8 @@ export async function callModel(production: Production, call: Call): Promise<voi
   const { name, onProgress, ...differences } = call
   const { modelId, mode, prompt, inputs, withAudio, seed } = work
   const ordered = { modelId, mode, prompt, inputs, withAudio, seed, size, fps }
-  const scratchFolder = await mkdtemp(join(work.scratchFolder, 'call-'))
+  // Nothing is awaited before the call, so that shots reach the provider in their order.
+  const scratchFolder = mkdtempSync(join(work.scratchFolder, 'call-'))
   await provider.generate(
     { ...ordered, keyframes: [], variation: 0, ...differences },
     { signal, scratchFolder, onProgress, memo: memoOf(work, name) }

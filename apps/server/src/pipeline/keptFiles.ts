@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { existsSync } from 'node:fs'
-import { mkdir, rename } from 'node:fs/promises'
+import { existsSync, mkdirSync } from 'node:fs'
+import { rename } from 'node:fs/promises'
 import { dirname, extname, join } from 'node:path'
 import type { Work } from './work'
 
@@ -25,7 +25,7 @@ export async function writeWhole(
   write: (partPath: string) => Promise<unknown>
 ): Promise<void> {
   const part = join(partsFolder(work), randomUUID() + extname(path))
-  await Promise.all([part, path].map((each) => mkdir(dirname(each), { recursive: true })))
+  for (const each of [part, path]) mkdirSync(dirname(each), { recursive: true })
   await write(part)
   await rename(part, path)
 }

@@ -73,7 +73,7 @@ describe('creating a video', () => {
 
   it('refuses to drop a start picture that a text-only model cannot take', async () => {
     const { provider, model } = await open('SGLang', { model: { modes: ['textToVideo'] } })
-    expect(model().limits.textToVideo).toEqual({ maxSeconds: 2 })
+    expect(model().limits.textToVideo).toEqual({ maxSeconds: 2, unchained: true })
     const making = provider.generate(
       await fixtures.request({ mode: 'textToVideo' }),
       fixtures.context()
