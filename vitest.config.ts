@@ -5,7 +5,8 @@ const ALL = ['{packages/*,apps/server}/src/**/*.test.ts', 'scripts/*.test.ts']
 /** These replace a module, change the environment, or share fixtures through a module. */
 const ISOLATED = [
   'apps/server/src/pipeline/**/*.test.ts',
-  'apps/server/src/{commands/serve,jobs/jobs,providers/remoteJobs}.test.ts',
+  'apps/server/src/commands/{make,serve}.test.ts',
+  'apps/server/src/{jobs/jobs,providers/openStudio,providers/remoteJobs}.test.ts',
   'packages/{engine/src/depth/weights,media/src/ffmpeg/startTool}.test.ts'
 ]
 
