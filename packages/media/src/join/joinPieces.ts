@@ -26,7 +26,8 @@ export async function joinPieces(options: {
 }): Promise<void> {
   const { picture, sound, fps, outputPath, signal } = options
   const graph = sound.some(({ path }) => path) ? soundGraph(sound, 1, 'sound') : null
-  const list = ['-f', 'concat', '-safe', '0', '-auto_convert', '0']
+  // Allowed a decoder, ffmpeg would try it on each piece, which takes longer than the copying.
+  const list = ['-f', 'concat', '-safe', '0', '-auto_convert', '0', '-codec_whitelist', 'none']
   await readTool(
     'ffmpeg',
     [

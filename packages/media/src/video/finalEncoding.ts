@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 /**
  * Every finished picture has these settings, so that any two can be joined without encoding them
  * again: `stitchable` keeps x264 from tuning a file's headers to its content. A fixed pattern of
@@ -5,6 +7,9 @@
  */
 const X264_PARAMS = 'stitchable=1:b-adapt=0:scenecut=0:weightp=0'
 const X264 = ['-preset', 'superfast', '-crf', '20', '-x264-params', X264_PARAMS]
+
+/** x264 would take half as many again, but something else is always making its frames. */
+const THREADS = ['-threads', String(availableParallelism())]
 
 /** Divisible by every frame rate on offer, so that no frame's time is rounded. */
 const TICKS_PER_SECOND = '90000'
@@ -28,7 +33,7 @@ function keyframeArgs(keyframes: readonly number[]): string[] {
 /** Output arguments, up to the path, for frames that are BT.709 already: this only tags them. */
 export function finalVideoArgs(options: { fps: number; keyframes?: readonly number[] }): string[] {
   return [
-    ...['-c:v', 'libx264', ...X264, '-pix_fmt', 'yuv420p', '-r', String(options.fps)],
+    ...['-c:v', 'libx264', ...X264, ...THREADS, '-pix_fmt', 'yuv420p', '-r', String(options.fps)],
     ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
     ...['-color_range', 'tv', ...keyframeArgs(options.keyframes ?? [])],
     ...FINAL_CONTAINER_ARGS

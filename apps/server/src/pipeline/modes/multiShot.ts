@@ -25,6 +25,13 @@ function cutsOf(plan: readonly Shot[], fps: number): Cut[] {
   }))
 }
 
+/** A dissolve or fade is then encoded beside the other shots, and not alone after the last. */
+function joinedFirst(cuts: Cut[]): Cut[] {
+  const isJoined = ({ index, windowFrames }: Cut): number =>
+    Number(windowFrames > 0 || Boolean(cuts[index + 1]?.windowFrames))
+  return cuts.toSorted((a, b) => isJoined(b) - isJoined(a))
+}
+
 function startShots(production: Production, cuts: Cut[], report: PartProgress): Promise<string>[] {
   const { work, limits } = production
   const plan = work.shotPlan!
@@ -48,7 +55,7 @@ function startShots(production: Production, cuts: Cut[], report: PartProgress): 
     report(index, 1)
     return path
   }
-  for (const cut of cuts) shots.push(makeShot(cut))
+  for (const cut of limits === 'exact' ? joinedFirst(cuts) : cuts) shots[cut.index] = makeShot(cut)
   return shots
 }
 

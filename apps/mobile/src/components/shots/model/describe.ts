@@ -57,8 +57,8 @@ export function describeProgress({ status, shotProgress }: Progressing): string 
   const count = shotProgress.length
   const finished = shotProgress.filter((progress) => progress >= 100).length
   if (status === 'running') {
-    const current = shotProgress.findIndex((progress) => progress < 100)
-    return current < 0 ? `Joining ${count} shots` : `Shot ${current + 1} of ${count}`
+    // A count, since shots are made side by side and may finish in any order.
+    return finished === count ? `Joining ${count} shots` : `Shot ${finished + 1} of ${count}`
   }
   if ((status === 'failed' || status === 'refunded') && finished > 0) {
     return `${finished} of ${count} shots finished. Retry reuses ${finished > 1 ? 'them' : 'it'}.`
