@@ -16,14 +16,20 @@ interface Check {
 }
 
 const LOGS = join(ROOT, '.cache/logs')
-const cores = availableParallelism()
-const workers = `--maxWorkers=${Math.ceil(cores / 2)}`
+/** One more than the cores, since tests also wait on timers and on each other's processes. */
+const LANES = availableParallelism() + 1
+
+function vitestShard(part: number): Check {
+  const command = ['vitest', 'run', '--maxWorkers=1', `--shard=${part}/2`]
+  return { name: `packages and server, part ${part}`, command }
+}
 
 // Longest first, so that the short ones fill the cores at the end.
 const CHECKS: Check[] = [
-  { name: 'packages and server', command: ['vitest', 'run', workers] },
   { name: 'browser', command: ['vitest', 'run', '-c', 'e2e/vitest.config.ts'], after: buildWeb },
-  { name: 'app on iOS and Android', command: ['jest', workers], cwd: MOBILE },
+  vitestShard(1),
+  vitestShard(2),
+  { name: 'app on iOS and Android', command: ['jest', '--runInBand'], cwd: MOBILE },
   {
     name: 'phone bundles',
     command: ['npm', 'run', '-s', 'export:native', '--', '--no-minify'],
@@ -56,7 +62,11 @@ if (!depth.ready) fail(depth.reason)
 await Promise.all([buildServer(), prepareRenderer()])
 mkdirSync(LOGS, { recursive: true })
 
-const inTurn = pLimit(2)
+const inTurn = pLimit(LANES)
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  // After this turn, so that the running checks are told to stop too.
+  process.once(signal, () => setImmediate(() => fail('Stopped.')))
+}
 const results = await Promise.all(CHECKS.map((check) => inTurn(() => passes(check))))
 const failed = CHECKS.filter((_, index) => !results[index]).map(({ name }) => name)
 if (failed.length > 0) console.log(`Failed: ${failed.join(', ')}`)
