@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { QueryClient, type Query } from '@tanstack/react-query'
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client'
+import {
+  persistQueryClient,
+  persistQueryClientSave,
+  type PersistedClient
+} from '@tanstack/react-query-persist-client'
+import { AppState } from 'react-native'
 import { isRefusal } from '@/lib/errors'
 import type { FeedState } from '@/lib/feedState'
 
@@ -40,14 +45,26 @@ function isKeptOffline({ queryKey, state }: Query): boolean {
   return KEPT_OFFLINE.includes(queryKey[0]) && state.data !== undefined
 }
 
-const [, restoring] = persistQueryClient({
+const STORAGE = { storage: AsyncStorage, key: 'queries', serialize }
+const saving = {
   queryClient,
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries', serialize }),
-  maxAge: Infinity,
   buster: CACHE_VERSION,
-  dehydrateOptions: { shouldDehydrateQuery: isKeptOffline },
+  dehydrateOptions: { shouldDehydrateQuery: isKeptOffline }
+}
+
+const [, restoring] = persistQueryClient({
+  ...saving,
+  persister: createAsyncStoragePersister(STORAGE),
+  maxAge: Infinity,
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } }
 })
 
 /** An unreadable cache is discarded, and the app starts as it does on its first launch. */
 export const cacheRestored: Promise<void> = restoring.catch(() => undefined)
+
+// Writes are a second apart, and an app that is left may be closed before the next one.
+AppState.addEventListener('change', (status) => {
+  if (status === 'active') return
+  const persister = createAsyncStoragePersister(STORAGE)
+  void cacheRestored.then(() => persistQueryClientSave({ ...saving, persister }))
+})
