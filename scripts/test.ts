@@ -16,8 +16,8 @@ interface Check {
 }
 
 const LOGS = join(ROOT, '.cache/logs')
-/** One more than the cores, since tests also wait on timers and on each other's processes. */
-const LANES = availableParallelism() + 1
+/** More than the cores, since tests also wait on timers and on each other's processes. */
+const LANES = availableParallelism() + 2
 
 function vitestShard(part: number): Check {
   const command = ['vitest', 'run', '--maxWorkers=1', `--shard=${part}/2`]
