@@ -1,27 +1,13 @@
 import { RESOLUTIONS, UserFacingError } from '@photovideo/domain'
 import { Command, InvalidOptionArgumentError, Option } from 'commander'
 import type { MakeOptions } from '../pipeline/makeVideo'
+import { progressBar } from '../progressBar'
 
-const BAR_CELLS = 30
 const INTERRUPTED_STATUS = 130
 
 function wholeNumber(text: string): number {
   if (!/^\d+$/.test(text)) throw new InvalidOptionArgumentError('It must be a whole number.')
   return Number(text)
-}
-
-/** Redrawn in place on a terminal; elsewhere, a line for each tenth. */
-function progressBar(): (fraction: number) => void {
-  const { stderr } = process
-  let shown = -1
-  return (fraction) => {
-    const step = Math.floor(fraction * (stderr.isTTY ? 100 : 10))
-    if (step === shown) return
-    shown = step
-    const bar = '█'.repeat(Math.round(fraction * BAR_CELLS)).padEnd(BAR_CELLS, '░')
-    const line = `${bar} ${Math.floor(fraction * 100)}%`
-    stderr.write(stderr.isTTY && fraction < 1 ? `${line}\r` : `${line}\n`)
-  }
 }
 
 async function make(photo: string, options: MakeOptions): Promise<void> {

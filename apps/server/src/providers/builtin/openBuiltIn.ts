@@ -1,6 +1,12 @@
 import { availableParallelism } from 'node:os'
-import { BUILT_IN_MODELS, type BuiltInId } from '@photovideo/domain'
-import { analysePhoto, prepareDepth, prepareRenderer } from '@photovideo/engine'
+import { BUILT_IN_MODELS, formatMegabytes, type BuiltInId } from '@photovideo/domain'
+import {
+  analysePhoto,
+  prepareDepth,
+  prepareRenderer,
+  type DownloadProgress
+} from '@photovideo/engine'
+import { progressBar } from '../../progressBar'
 import type { StudioParts } from '../assembleStudio'
 import type { Offer, Provider } from '../provider'
 import { MAKERS } from './makers'
@@ -8,8 +14,22 @@ import { MAKERS } from './makers'
 /** A render keeps several cores busy, but a second one fills the gaps at the first one's ends. */
 const CONCURRENCY = Math.max(2, Math.floor(availableParallelism() / 4))
 
+function showDownloads(): (progress: DownloadProgress) => void {
+  const bars = new Map<string, (fraction: number) => void>()
+  return ({ name, receivedBytes, totalBytes }) => {
+    if (!bars.has(name)) {
+      console.error(`Downloading ${name} (${formatMegabytes(totalBytes)}), once…`)
+      bars.set(name, progressBar())
+    }
+    bars.get(name)!(receivedBytes / totalBytes)
+  }
+}
+
 export async function openBuiltIn(): Promise<StudioParts> {
-  const [depth] = await Promise.all([prepareDepth(), prepareRenderer()])
+  const [depth] = await Promise.all([
+    prepareDepth({ onProgress: showDownloads() }),
+    prepareRenderer()
+  ])
   const offers = BUILT_IN_MODELS.flatMap((model): Offer[] => {
     const maker = MAKERS[model.id as BuiltInId]
     if (!maker) return []
