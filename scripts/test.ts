@@ -41,17 +41,18 @@ const CHECKS: Check[] = [
   { name: 'Prettier', command: ['prettier', '--check', '.'] }
 ]
 
-/** Prints a check's output whole, when it ends, so that two running at once stay readable. */
+function logPath(name: string): string {
+  return join(LOGS, `${name}.log`)
+}
+
+/** Output is printed whole, so that two checks running at once stay readable. */
 async function passes({ name, command, cwd = ROOT, after }: Check): Promise<boolean> {
   const start = Date.now()
   await after?.()
-  const logPath = join(LOGS, `${name}.log`)
-  const log = openSync(logPath, 'w')
+  const log = openSync(logPath(name), 'w')
   const status = await runCommand(command, { cwd, env: BUILD_ENV, stdio: ['ignore', log, log] })
-  const seconds = Math.round((Date.now() - start) / 1000)
-  console.log(
-    `${readFileSync(logPath, 'utf8')}${status === 0 ? '✓' : '✗'} ${name} (${seconds} s)\n`
-  )
+  const verdict = status === 0 ? `${readFileSync(logPath(name), 'utf8')}✓` : '✗'
+  console.log(`${verdict} ${name} (${Math.round((Date.now() - start) / 1000)} s)\n`)
   return status === 0
 }
 
@@ -69,6 +70,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 }
 const results = await Promise.all(CHECKS.map((check) => inTurn(() => passes(check))))
 const failed = CHECKS.filter((_, index) => !results[index]).map(({ name }) => name)
-if (failed.length > 0) console.log(`Failed: ${failed.join(', ')}`)
+// Failures come last, where a terminal or a log that is cut short still shows them.
+for (const name of failed) console.log(`${readFileSync(logPath(name), 'utf8')}Failed: ${name}\n`)
 console.log(`Checks: ${CHECKS.length - failed.length} passed, ${failed.length} failed`)
 process.exitCode = failed.length > 0 ? 1 : 0
