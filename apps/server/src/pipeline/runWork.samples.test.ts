@@ -57,17 +57,17 @@ describe.runIf(SAMPLES)('real files', () => {
   })
 
   it.each([
-    ['dolbyvision-rot90.mov', 480, 854, 2.548, true],
-    ['bear-vp9.webm', 640, 480, 2.72, false],
-    ['fullbody-baseball.mp4', 854, 480, 5.583, true],
-    ['livephoto-train.mov', 640, 480, 1.233, true]
+    ['dolbyvision-rot90.mov', 480, 854, 77, true],
+    ['bear-vp9.webm', 640, 480, 82, false],
+    ['fullbody-baseball.mp4', 854, 480, 167, true],
+    ['livephoto-train.mov', 640, 480, 37, true]
   ])(
     '%s is extended upright, whole and with its sound',
-    async (name, width, height, seconds, hasAudio) => {
+    async (name, width, height, frames, hasAudio) => {
       const order = { mode: 'extend', modelId: BUILT_IN.carryOn, prompt: 'carry on' } as const
       const { file } = await make(`videos/${name}`, 'sourceVideo', order)
       expect(file).toMatchObject({ width, height, hasAudio, fps: 30 })
-      expect(Math.abs(file.durationSec! - 1 - seconds)).toBeLessThan(1 / 30)
+      expect(file.durationSec).toBeCloseTo(frames / 30 + 1, 2)
       const frameAt = (frame: number) =>
         openFrame(file.path, { size: file, atSec: file.durationSec! - 1 + frame / 30 }).then(
           colourOf

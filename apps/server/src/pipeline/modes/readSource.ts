@@ -19,5 +19,8 @@ export async function readSource({ work, fps: usual, signal }: Production): Prom
   const isNewVersion = work.mode === 'videoEdit' || work.mode === 'extend'
   const own = COMMON_RATES.find((rate) => Math.abs(probe.fps / rate - 1) < 0.02)
   const fps = work.fps ?? (isNewVersion ? own : undefined) ?? usual
-  return { path, probe, fps, frames: Math.max(1, Math.round(probe.durationSec * fps)) }
+  // A trimmed clip may show its last frame only briefly, and Extend carries on from that frame.
+  const throughLastFrame = Math.floor(probe.lastFrameSec * fps) + 1
+  const frames = Math.max(throughLastFrame, Math.round(probe.durationSec * fps))
+  return { path, probe, fps, frames }
 }
