@@ -40,3 +40,26 @@ export interface RenderContext {
   scratchFolder: string
   onProgress(fraction: number): void
 }
+
+/** A run of one shot's frames that is stored as a file of its own. */
+export interface FilmPiece {
+  /** Its shot's place in the plan. */
+  index: number
+  firstFrame: number
+  frames: number
+}
+
+/** Pieces of a silent Multi-shot film, in their order. They show its dissolves and fades. */
+export interface FilmRequest extends Pick<
+  ClipRequest,
+  'prompt' | 'inputs' | 'size' | 'fps' | 'seed'
+> {
+  plan: Shot[]
+  pieces: FilmPiece[]
+}
+
+export interface FilmContext extends Pick<RenderContext, 'signal' | 'scratchFolder'> {
+  onProgress(index: number, fraction: number): void
+  /** Hands over a finished piece, by its place in the request. The file is in `scratchFolder`. */
+  onPiece(piece: number, path: string): Promise<void>
+}

@@ -9,6 +9,12 @@ export function partsFolder({ folder }: Pick<Work, 'folder'>): string {
   return join(folder, 'parts')
 }
 
+export function newPartsFolder(work: Work): string {
+  const folder = join(partsFolder(work), randomUUID())
+  mkdirSync(folder, { recursive: true })
+  return folder
+}
+
 /** What calls to a model have cost so far: it lasts through a restart, but not past the job. */
 export function callsFolder({ folder }: Work): string {
   return join(folder, 'calls')

@@ -15,23 +15,28 @@ export interface StudioParts extends Pick<Studio, 'analysePhoto'> {
 /** Calls beyond the provider's concurrency wait their turn, and leave the line when aborted. */
 function takingTurns(provider: Provider): Provider {
   const limit = pLimit(provider.concurrency)
+  const inTurn = (signal: AbortSignal, call: () => Promise<void>): Promise<void> =>
+    new Promise((resolve, reject) => {
+      signal.throwIfAborted()
+      const leave = (): void => reject(signal.reason)
+      signal.addEventListener('abort', leave)
+      limit(() => {
+        signal.removeEventListener('abort', leave)
+        signal.throwIfAborted()
+        return call()
+      }).then(resolve, reject)
+    })
   return {
     id: provider.id,
     concurrency: provider.concurrency,
     offers: () => provider.offers(),
     close: () => provider.close(),
     generate: (request, context) =>
-      new Promise((resolve, reject) => {
-        const { signal } = context
-        signal.throwIfAborted()
-        const leave = (): void => reject(signal.reason)
-        signal.addEventListener('abort', leave)
-        limit(() => {
-          signal.removeEventListener('abort', leave)
-          signal.throwIfAborted()
-          return provider.generate(request, context)
-        }).then(resolve, reject)
-      })
+      inTurn(context.signal, () => provider.generate(request, context)),
+    filmPainter(modelId) {
+      const paint = provider.filmPainter?.(modelId)
+      return paint && ((request, context) => inTurn(context.signal, () => paint(request, context)))
+    }
   }
 }
 

@@ -1,4 +1,11 @@
-import type { ClipRequest, Model, RenderContext, Size } from '@photovideo/domain'
+import type {
+  ClipRequest,
+  FilmContext,
+  FilmRequest,
+  Model,
+  RenderContext,
+  Size
+} from '@photovideo/domain'
 
 /** What one call to a model can make; the pipeline closes the gap between this and an order. */
 export interface ClipLimits {
@@ -28,6 +35,8 @@ export interface ClipContext extends RenderContext {
   memo: { read(): Promise<string | null>; write(value: string): Promise<void> }
 }
 
+export type FilmPainter = (request: FilmRequest, context: FilmContext) => Promise<void>
+
 /**
  * Turns one request into one file. A fault that the user should read is a `UserFacingError`, with
  * the code `content_blocked` for a refusal.
@@ -39,6 +48,8 @@ export interface Provider {
   /** Answers at once, from the last known state. */
   offers(): Offer[]
   generate(request: ClipRequest, context: ClipContext): Promise<void>
+  /** For a model that can paint any frame of a Multi-shot film from its plan alone. */
+  filmPainter?(modelId: string): FilmPainter | undefined
   close(): Promise<void>
 }
 

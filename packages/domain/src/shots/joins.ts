@@ -1,3 +1,4 @@
+import type { Shot } from '../api/job'
 import type { Join } from '../vocabulary'
 
 /**
@@ -18,4 +19,19 @@ export function joinMix(join: Join, secondsIntoShot: number): JoinMix {
   const progress = secondsIntoShot / JOIN_SECONDS[join]
   if (join === 'dissolve') return { outgoing: 1 - progress, incoming: progress }
   return { outgoing: Math.max(0, 1 - 2 * progress), incoming: Math.max(0, 2 * progress - 1) }
+}
+
+export interface ShotFrames {
+  index: number
+  frames: number
+  /** How many of its first frames its join changes. */
+  windowFrames: number
+}
+
+export function framesOfShots(plan: readonly Shot[], fps: number): ShotFrames[] {
+  return plan.map(({ seconds, join }, index) => {
+    let windowFrames = 0
+    while (index > 0 && joinMix(join, windowFrames / fps).incoming < 1) windowFrames++
+    return { index, frames: Math.round(seconds * fps), windowFrames }
+  })
 }

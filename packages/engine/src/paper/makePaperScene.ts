@@ -6,6 +6,8 @@ import {
   readWorld,
   shotDirection,
   type ClipRequest,
+  type FilmContext,
+  type FilmRequest,
   type RenderContext,
   type Shot,
   type Size,
@@ -14,11 +16,16 @@ import {
 import sharp, { type Sharp } from 'sharp'
 import { dilate } from '../planes/filters'
 import { readPixels, readPlane, sizeWithArea } from '../planes/pixels'
-import { renderScene } from '../render/renderScene'
-import { drawWorld, pageOf } from './drawWorld'
+import { film, type LayOut } from '../render/film'
+import { paintFilm } from '../render/paintFilm'
+import { directScene, type SceneOrder } from '../render/renderScene'
+import type { Scene } from '../render/scene'
+import { drawWorld, pageOf, type Commission } from './drawWorld'
 import { loadIcons } from './icons'
 import { framingsOf, placeCast } from './placeCast'
 import { PAGE_HEIGHT } from './sheet'
+
+type Paper = Pick<Commission, 'size' | 'seed'>
 
 const DEPTH_AREA = 350_000
 const LARGEST_AREA = 20_000_000
@@ -31,41 +38,57 @@ function rasterise(markup: string, pageWidth: number, { width, height }: Size): 
 }
 
 /** Each shot takes the figure that it names for its subject. */
-function framePlan(plan: Shot[], world: World, request: ClipRequest, photo: Size): Shot[] {
-  const page = pageOf(request)
+function framePlan(plan: Shot[], world: World, paper: Paper, photo: Size): Shot[] {
+  const page = pageOf(paper)
   const placed = placeCast(page, world)
   return plan.map((shot, index) => {
     const subject = namedFigures(shot.prompt)[0] ?? world.cast[0]?.icon
     const first = placed.toSorted(
       (a, b) => Number(b.figure.icon === subject) - Number(a.figure.icon === subject)
     )
-    return frameShots(plan, framingsOf(page, first), { photo, output: request.size })[index]!
+    return frameShots(plan, framingsOf(page, first), { photo, output: paper.size })[index]!
   })
 }
 
-export async function makePaperScene(
+async function draw(commission: Commission, photo: Size, parallax: boolean): Promise<Scene> {
+  const drawing = drawWorld(commission, await loadIcons())
+  const { width } = pageOf(commission)
+  const depthSize = sizeWithArea(commission.size, DEPTH_AREA)
+  const [picture, depth] = await Promise.all([
+    readPixels(rasterise(drawing.picture, width, photo)),
+    parallax ? readPlane(rasterise(drawing.depth, width, depthSize)) : null
+  ])
+  return { picture, depth: depth && dilate(depth, 2) }
+}
+
+/** A shot shares the drawing of the one before, unless its light or weather differs. */
+function director(paper: Paper, parallax: boolean): (order: SceneOrder) => Promise<LayOut> {
+  const { size, seed } = paper
+  let last: { key: string; scene: Promise<Scene> } | undefined
+  return async (order) => {
+    const { prompt, shot } = order
+    const own = shot?.plan[shot.index]
+    const shared = readWorld(prompt, shot?.plan)
+    const world = { ...shared, time: (own && readTime(own.prompt)) ?? shared.time }
+    const weather = (own ? shotDirection(prompt, own) : readDirection(prompt)).atmosphere
+    const room = shot ? ZOOM_ROOM.multiShot : ZOOM_ROOM.single
+    const photo = sizeWithArea(size, Math.min(LARGEST_AREA, size.width * size.height * room ** 2))
+    const key = [world.time, weather].join()
+    if (last?.key !== key)
+      last = { key, scene: draw({ world, weather, size, seed }, photo, parallax) }
+    const framed = shot && { ...shot, plan: framePlan(shot.plan, world, paper, photo) }
+    return directScene(await last.scene, { ...order, shot: framed })
+  }
+}
+
+export function makePaperScene(
   request: ClipRequest,
   context: RenderContext,
   { parallax = true } = {}
 ): Promise<void> {
-  const { prompt, shot, size, seed } = request
-  const own = shot?.plan[shot.index]
-  const shared = readWorld(prompt, shot?.plan)
-  const world = { ...shared, time: (own && readTime(own.prompt)) ?? shared.time }
-  const weather = (own ? shotDirection(prompt, own) : readDirection(prompt)).atmosphere
-  const drawing = drawWorld({ world, weather, size, seed }, await loadIcons())
+  return film(request, context, () => director(request, parallax)(request))
+}
 
-  const room = shot ? ZOOM_ROOM.multiShot : ZOOM_ROOM.single
-  const photo = sizeWithArea(size, Math.min(LARGEST_AREA, size.width * size.height * room ** 2))
-  const { width } = pageOf(request)
-  const [picture, depth] = await Promise.all([
-    readPixels(rasterise(drawing.picture, width, photo)),
-    parallax ? readPlane(rasterise(drawing.depth, width, sizeWithArea(size, DEPTH_AREA))) : null
-  ])
-  const framed = shot && { ...shot, plan: framePlan(shot.plan, world, request, photo) }
-  await renderScene(
-    { picture, depth: depth && dilate(depth, 2) },
-    { ...request, shot: framed },
-    context
-  )
+export function paintPaperScene(request: FilmRequest, context: FilmContext): Promise<void> {
+  return paintFilm(request, context, director(request, true))
 }

@@ -1,5 +1,6 @@
 import type { CameraView, Size } from '@photovideo/domain'
-import { framesAhead, type Script } from '../render/film'
+import type { Script } from '../render/film'
+import { framesAhead } from '../render/streamFrames'
 import type { Address } from '../render/kernels'
 import { borderFor, storePlate } from '../render/plates'
 import type { Plate } from '../render/recipe'

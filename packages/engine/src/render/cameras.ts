@@ -1,18 +1,39 @@
-import type { ClipRequest, RenderContext } from '@photovideo/domain'
+import type { ClipRequest, FilmContext, FilmRequest, RenderContext } from '@photovideo/domain'
 import { estimateDepth } from '../depth/estimateDepth'
 import { requiredInput } from './inputs'
-import { renderScene } from './renderScene'
+import { paintFilm } from './paintFilm'
+import { directScene, renderScene } from './renderScene'
+import type { Scene } from './scene'
+
+type Order = Pick<ClipRequest, 'inputs'>
+
+function flatScene(order: Order): Scene {
+  return { picture: requiredInput(order, 'image').path, depth: null }
+}
 
 /** It fails without a depth model: flat motion is never passed off as depth. */
+function deepScene(order: Order): Scene {
+  const picture = requiredInput(order, 'image').path
+  const depth = estimateDepth(picture)
+  // Something else may fail before the depth is awaited.
+  depth.catch(() => {})
+  return { picture, depth }
+}
+
 export async function makeDepthCamera(request: ClipRequest, context: RenderContext): Promise<void> {
-  const picture = requiredInput(request, 'image').path
-  await renderScene({ picture, depth: estimateDepth(picture) }, request, context)
+  await renderScene(deepScene(request), request, context)
 }
 
 export async function makePanZoom(request: ClipRequest, context: RenderContext): Promise<void> {
-  await renderScene(
-    { picture: requiredInput(request, 'image').path, depth: null },
-    request,
-    context
-  )
+  await renderScene(flatScene(request), request, context)
+}
+
+export async function paintDepthCamera(request: FilmRequest, context: FilmContext): Promise<void> {
+  const scene = deepScene(request)
+  await paintFilm(request, context, (shot) => directScene(scene, shot))
+}
+
+export async function paintPanZoom(request: FilmRequest, context: FilmContext): Promise<void> {
+  const scene = flatScene(request)
+  await paintFilm(request, context, (shot) => directScene(scene, shot))
 }

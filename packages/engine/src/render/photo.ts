@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises'
 import type { Size } from '@photovideo/domain'
 import { openPicture } from '@photovideo/media'
-import { readPixels, toSharp, uprightSize, type RgbPixels } from '../planes/pixels'
+import { readPixels, uprightSize, type RgbPixels } from '../planes/pixels'
 
 /** A picture in any accepted format, or its pixels. */
 export type Picture = string | RgbPixels
@@ -42,11 +42,7 @@ function sizeAtWidth(size: Size, width: number): Size {
 export async function openPhoto(picture: Picture): Promise<Photo> {
   if (typeof picture !== 'string') {
     const size = { width: picture.width, height: picture.height }
-    return {
-      size,
-      decode: (width) =>
-        readPixels(toSharp(picture).resize({ ...sizeAtWidth(size, width), fit: 'fill' }))
-    }
+    return { size, decode: async () => picture }
   }
   const [source, file] = await Promise.all([openPicture(picture), stat(picture)])
   const size = await uprightSize(source)

@@ -29,6 +29,9 @@ wait $tool; status=$?
 kill -9 $guard 2>/dev/null; wait $guard 2>/dev/null
 exit $status`
 
+/** Frames are megabytes each. On Linux, this spares a page fault for every 4 kB of them. */
+const HUGE_PAGES = { GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1' }
+
 const COMMAND_NOT_FOUND = 127
 const LOG_CHARACTERS = 4000
 
@@ -48,9 +51,7 @@ export function startTool(
   const child = spawn(
     '/bin/sh',
     ['-c', LEASH, 'sh', tool, '-hide_banner', '-v', 'error', ...args],
-    {
-      stdio: ['pipe', 'pipe', 'pipe', 'pipe']
-    }
+    { stdio: ['pipe', 'pipe', 'pipe', 'pipe'], env: { ...HUGE_PAGES, ...process.env } }
   )
   const stop = (): void => void child.stdio[3]?.destroy()
   let timedOut = false

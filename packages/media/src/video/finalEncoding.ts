@@ -6,13 +6,20 @@ import { availableParallelism } from 'node:os'
  * frame types spares it a search that takes a quarter of its time and gains little.
  */
 const X264_PARAMS = 'stitchable=1:b-adapt=0:scenecut=0:weightp=0'
-const X264 = ['-preset', 'superfast', '-crf', '20', '-x264-params', X264_PARAMS]
+const X264 = ['-c:v', 'libx264', '-preset', 'superfast']
+
+const FILMED = ['-crf', '20', '-x264-params', X264_PARAMS]
+/**
+ * A camera's way over a still picture is alike from frame to frame, so x264 need not weigh each one
+ * to choose its quantiser. That saves a third of its time, for a picture at least as faithful.
+ */
+const PAINTED = ['-qp', '17', '-x264-params', `${X264_PARAMS}:pbratio=1.6:partitions=none`]
 
 /** x264 would take half as many again, but something else is always making its frames. */
 const THREADS = ['-threads', String(availableParallelism())]
 
 /** Divisible by every frame rate on offer, so that no frame's time is rounded. */
-const TICKS_PER_SECOND = '90000'
+export const TICKS_PER_SECOND = '90000'
 
 export const FINAL_AUDIO_ARGS = ['-c:a', 'aac', '-b:a', '192k', '-ar', '48000', '-ac', '2']
 
@@ -30,14 +37,26 @@ function keyframeArgs(keyframes: readonly number[]): string[] {
   return ['-force_key_frames', `expr:${isKeyframe}`, '-forced-idr', '1']
 }
 
-/** Output arguments, up to the path, for frames that are BT.709 already: this only tags them. */
-export function finalVideoArgs(options: { fps: number; keyframes?: readonly number[] }): string[] {
+export interface FinalCoding {
+  fps: number
+  keyframes?: readonly number[]
+  /** The frames come from the renderer, and hold no moving grain. */
+  painted?: boolean
+}
+
+/** For frames that are BT.709 already: this only tags them. */
+export function finalCodecArgs({ fps, keyframes = [], painted }: FinalCoding): string[] {
   return [
-    ...['-c:v', 'libx264', ...X264, ...THREADS, '-pix_fmt', 'yuv420p', '-r', String(options.fps)],
+    ...[...X264, ...(painted ? PAINTED : FILMED), ...THREADS],
+    ...['-pix_fmt', 'yuv420p', '-r', String(fps)],
     ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
-    ...['-color_range', 'tv', ...keyframeArgs(options.keyframes ?? [])],
-    ...FINAL_CONTAINER_ARGS
+    ...['-color_range', 'tv', ...keyframeArgs(keyframes)]
   ]
+}
+
+/** Output arguments, up to the path. */
+export function finalVideoArgs(coding: FinalCoding): string[] {
+  return [...finalCodecArgs(coding), ...FINAL_CONTAINER_ARGS]
 }
 
 /** Picture codecs that an MP4 can hold as they are. */

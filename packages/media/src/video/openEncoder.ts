@@ -1,24 +1,26 @@
 import type { Size } from '@photovideo/domain'
 import { fileArg } from '../ffmpeg/runFfmpeg'
 import { startTool } from '../ffmpeg/startTool'
-import { finalVideoArgs } from './finalEncoding'
+import { finalVideoArgs, type FinalCoding } from './finalEncoding'
 import { EXACT_SCALING, RGB_TO_VIDEO, TAG_BT709 } from './videoInput'
 
 /** `yuv420p` is planar, BT.709 and limited range; `rgb24` is sRGB. */
 export type PixelFormat = 'yuv420p' | 'rgb24'
 
-export interface EncoderOptions {
-  outputPath: string
+export interface RawFrames {
   /** Of the frames that are written. */
   size: Size
   fps: number
-  keyframes?: readonly number[]
   pixelFormat?: PixelFormat
   /** Scales the frames to this size on the way. */
   outputSize?: Size
   /** Runs last. */
   filter?: string
   signal?: AbortSignal
+}
+
+export interface EncoderOptions extends RawFrames, FinalCoding {
+  outputPath: string
 }
 
 export interface Encoder {
@@ -33,9 +35,8 @@ export function frameBytes({ width, height }: Size, pixelFormat: PixelFormat): n
   return width * height * (pixelFormat === 'rgb24' ? 3 : 1.5)
 }
 
-/** Streams raw frames into the final encoding. */
-export function openEncoder(options: EncoderOptions): Encoder {
-  const { outputPath, size, fps, keyframes, pixelFormat = 'yuv420p', outputSize, signal } = options
+export function pipeFramesTo(outputArgs: readonly string[], options: RawFrames): Encoder {
+  const { size, fps, pixelFormat = 'yuv420p', outputSize, signal } = options
   const filters = [
     ...(pixelFormat === 'rgb24' ? [RGB_TO_VIDEO] : []),
     TAG_BT709,
@@ -48,8 +49,7 @@ export function openEncoder(options: EncoderOptions): Encoder {
     [
       ...['-y', '-f', 'rawvideo', '-pix_fmt', pixelFormat, '-framerate', String(fps)],
       ...['-video_size', `${size.width}x${size.height}`, '-i', 'pipe:0', '-vf', filters.join(',')],
-      ...finalVideoArgs({ fps, keyframes }),
-      fileArg(outputPath)
+      ...outputArgs
     ],
     { signal }
   )
@@ -66,6 +66,11 @@ export function openEncoder(options: EncoderOptions): Encoder {
     },
     stop: ffmpeg.stop
   }
+}
+
+/** Streams raw frames into the final encoding. */
+export function openEncoder(options: EncoderOptions): Encoder {
+  return pipeFramesTo([...finalVideoArgs(options), fileArg(options.outputPath)], options)
 }
 
 export async function encodeFrames(

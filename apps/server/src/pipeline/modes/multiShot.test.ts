@@ -10,7 +10,7 @@ import {
   type Rgb
 } from '@photovideo/media/testing'
 import { describe, expect, it } from 'vitest'
-import { inheritShots } from '../shotStore'
+import { inheritShots } from '../shots/shotStore'
 import { newWork, paint, picture, shot, workshop } from '../testing/workshop'
 
 const COLOURS: Rgb[] = [

@@ -42,6 +42,7 @@ export async function openBuiltIn(): Promise<StudioParts> {
     concurrency: CONCURRENCY,
     offers: () => offers,
     generate: (request, context) => MAKERS[request.modelId as BuiltInId]!.make(request, context),
+    filmPainter: (modelId) => MAKERS[modelId as BuiltInId]?.paintFilm,
     close: async () => {}
   }
   return { providers: [provider], analysePhoto }

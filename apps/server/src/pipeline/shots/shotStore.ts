@@ -3,6 +3,9 @@ import { link, mkdir } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { LIMITS } from '@photovideo/domain'
 
+/** A shot's progress reads as finished only once it is stored. */
+export const ALL_BUT_STORED = 0.99
+
 export function shotPath(folder: string, index: number): string {
   return join(folder, 'shots', `shot-${index}.mp4`)
 }
