@@ -8,7 +8,14 @@ export interface SourceFile extends Size {
   tag: Tag | null
   kind: MediaKind
   path: string
+  /** A small copy, which is far quicker to decode. */
+  previewPath?: string
   durationSec: number | null
+}
+
+/** For finding a picture's depth, subject or colours, which need none of its fine detail. */
+export function smallestPathOf({ path, previewPath }: SourceFile): string {
+  return previewPath ?? path
 }
 
 export interface ClipRequest {
@@ -32,6 +39,8 @@ export interface ClipRequest {
   variation: number
   /** Gets a video, a picture (Edit Image) or a sound (Audio), in any format that ffmpeg reads. */
   outputPath: string
+  /** May get a thumbnail of the first frame, which spares the pipeline decoding it. */
+  thumbnailPath?: string
 }
 
 export interface RenderContext {
@@ -52,7 +61,7 @@ export interface FilmPiece {
 /** Pieces of a silent Multi-shot film, in their order. They show its dissolves and fades. */
 export interface FilmRequest extends Pick<
   ClipRequest,
-  'prompt' | 'inputs' | 'size' | 'fps' | 'seed'
+  'prompt' | 'inputs' | 'size' | 'fps' | 'seed' | 'thumbnailPath'
 > {
   plan: Shot[]
   pieces: FilmPiece[]

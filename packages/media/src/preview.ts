@@ -1,7 +1,5 @@
 import type { Size } from '@photovideo/domain'
 import type { Sharp } from 'sharp'
-import { openFrame } from './video/decodeFrames'
-import type { VideoFormat } from './video/probeVideo'
 
 const PREVIEW_SIDE = 1080
 
@@ -12,19 +10,14 @@ export function shrinkToFit({ width, height }: Size, longSide: number): Size {
   return { width: even(width), height: even(height) }
 }
 
+export function previewSize(size: Size): Size {
+  return shrinkToFit(size, PREVIEW_SIDE)
+}
+
 export function toPreviewSize(picture: Sharp): Sharp {
   return picture.resize(PREVIEW_SIDE, PREVIEW_SIDE, { fit: 'inside', withoutEnlargement: true })
 }
 
 export async function writePreview(picture: Sharp, previewPath: string): Promise<void> {
   await toPreviewSize(picture).jpeg({ quality: 82 }).toFile(previewPath)
-}
-
-export async function writeVideoPreview(
-  path: string,
-  previewPath: string,
-  { probe, signal }: { probe: VideoFormat; signal?: AbortSignal }
-): Promise<void> {
-  const size = shrinkToFit(probe, PREVIEW_SIDE)
-  await writePreview(await openFrame(path, { size, probe, signal }), previewPath)
 }

@@ -2,11 +2,13 @@ import {
   FINAL_COLOUR,
   openPicture,
   probeVideo,
+  readFinalVideo,
   writePreview,
   writeVideoPreview
 } from '@photovideo/media'
+import { makeOnce } from './keptFiles'
 import { readResult } from './limited/modelCalls'
-import type { MadeFile } from './modes/recipe'
+import { thumbnailOf, type MadeFile } from './modes/recipe'
 import { badResult, type Production } from './production'
 import type { FinishedFile, Work } from './work'
 
@@ -23,19 +25,16 @@ async function checkPicture(path: string, thumbnailPath: string): Promise<Finish
 }
 
 async function checkVideo(
-  { work, size, signal }: Production,
+  { work, signal }: Production,
   { path, seconds }: MadeFile,
   thumbnailPath: string
 ): Promise<FinishedFile> {
-  // A picture of our own making has a known format, so its thumbnail need not wait for the probe.
-  const probing = probeVideo(path, signal)
-  const format = keepsItsPicture(work)
-    ? await probing
-    : { ...size, colour: FINAL_COLOUR, lastFrameSec: 0 }
-  const [probe] = await Promise.all([
-    probing,
-    writeVideoPreview(path, thumbnailPath, { probe: format, signal })
-  ])
+  const kept = keepsItsPicture(work) ? await probeVideo(path, signal) : null
+  const probe = kept ?? (await readFinalVideo(path))
+  const format = kept ?? { ...probe, colour: FINAL_COLOUR, lastFrameSec: 0 }
+  await makeOnce(work, thumbnailPath, (part) =>
+    writeVideoPreview(path, part, { probe: format, signal })
+  )
   const { width, height, durationSec, hasAudio } = probe
   if (!(Math.abs(durationSec - seconds!) <= 1 / probe.fps)) {
     throw badResult(`${durationSec.toFixed(2)} s of video instead of ${seconds!.toFixed(2)} s`)
@@ -47,7 +46,7 @@ async function checkVideo(
 
 /** Nothing is charged for until it has been read back and found to be what was ordered. */
 export async function checkResult(production: Production, made: MadeFile): Promise<FinishedFile> {
-  const thumbnailPath = made.path.replace(/\.\w+$/, '-thumbnail.jpg')
+  const thumbnailPath = thumbnailOf(made.path)
   const file = await readResult(production, () =>
     made.seconds === null
       ? checkPicture(made.path, thumbnailPath)

@@ -24,16 +24,32 @@ export function scratchPath({ scratchFolder }: Work, extension: string): string 
   return join(scratchFolder, randomUUID() + extension)
 }
 
+function newPartFor(work: Work, path: string): string {
+  const part = join(partsFolder(work), randomUUID() + extname(path))
+  for (const each of [part, path]) mkdirSync(dirname(each), { recursive: true })
+  return part
+}
+
 /** The file is at `path` only once it is whole. */
 export async function writeWhole(
   work: Work,
   path: string,
   write: (partPath: string) => Promise<unknown>
 ): Promise<void> {
-  const part = join(partsFolder(work), randomUUID() + extname(path))
-  for (const each of [part, path]) mkdirSync(dirname(each), { recursive: true })
+  const part = newPartFor(work, path)
   await write(part)
   await rename(part, path)
+}
+
+/** As `writeWhole`, for a file that `write` is free to leave out. */
+export async function keepIfWritten(
+  work: Work,
+  path: string,
+  write: (partPath: string) => Promise<unknown>
+): Promise<void> {
+  const part = newPartFor(work, path)
+  await write(part)
+  if (existsSync(part)) await rename(part, path)
 }
 
 /** Makes a file, unless an earlier run of the job has. */

@@ -6,6 +6,14 @@ import type { Production, Take } from './production'
 export async function makeTake(production: Production, take: Take): Promise<void> {
   const { limits } = production
   if (limits !== 'exact') return chainTake({ ...production, limits }, take)
-  const { name, frames, shot, keyframes = [], outputPath, onProgress } = take
-  return callModel(production, { name, frames, shot, keyframes, outputPath, onProgress })
+  const { name, frames, shot, keyframes = [], outputPath, thumbnailPath, onProgress } = take
+  return callModel(production, {
+    name,
+    frames,
+    shot,
+    keyframes,
+    outputPath,
+    thumbnailPath,
+    onProgress
+  })
 }

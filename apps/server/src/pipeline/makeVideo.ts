@@ -50,10 +50,19 @@ async function checkPaths(photo: string, out: string): Promise<void> {
 }
 
 async function storePhoto(photo: string, folder: string, signal: AbortSignal): Promise<SourceFile> {
-  const path = join(folder, 'photo')
-  const paths = { path: photo, destination: path, previewPath: join(folder, 'preview.jpg') }
+  const [path, previewPath] = [join(folder, 'photo'), join(folder, 'preview.jpg')]
+  const paths = { path: photo, destination: path, previewPath }
   const { width, height } = await acceptUpload({ ...paths, kind: 'image', signal })
-  return { role: 'image', tag: null, kind: 'image', path, width, height, durationSec: null }
+  return {
+    role: 'image',
+    tag: null,
+    kind: 'image',
+    path,
+    previewPath,
+    width,
+    height,
+    durationSec: null
+  }
 }
 
 function chooseModel(studio: Studio, id: string | undefined): Model {

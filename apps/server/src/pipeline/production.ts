@@ -20,7 +20,10 @@ export interface Production {
 }
 
 /** One continuous picture, however many calls to the model it takes. */
-export interface Take extends Pick<ClipRequest, 'frames' | 'shot' | 'outputPath'> {
+export interface Take extends Pick<
+  ClipRequest,
+  'frames' | 'shot' | 'outputPath' | 'thumbnailPath'
+> {
   /** Differs between a job's takes, and is the same after a restart. */
   name: string
   keyframes?: number[]

@@ -5,6 +5,7 @@ import {
   frameShots,
   outputSize,
   shapingInput,
+  smallestPathOf,
   type Mode,
   type Shot,
   type Size
@@ -44,7 +45,7 @@ async function framedPlan(work: Work, studio: Studio, output: Size): Promise<Sho
   const { shotPlan: plan, inputs } = work
   const photo = inputs.find(({ role }) => role === 'image')
   if (!plan || !photo || plan.every(({ framing }) => framing)) return plan
-  const { framings } = await studio.analysePhoto(photo.path)
+  const { framings } = await studio.analysePhoto(smallestPathOf(photo))
   return frameShots(plan, framings, { photo, output })
 }
 

@@ -25,8 +25,8 @@ function workOf({ files }: Services, job: ClaimedJob, scratchFolder: string): Wo
     prompt: effectivePrompt(job),
     take: job.retakenShot === null ? 0 : parseInt(id.slice(0, 6), 16) + 1,
     inputs: job.inputs.map(({ id: inputId, role, tag, kind, width, height, durationSec }) => {
-      const path = files.input(id, inputId)
-      return { role, tag, kind, path, width: width!, height: height!, durationSec }
+      const paths = { path: files.input(id, inputId), previewPath: files.preview(id, inputId) }
+      return { role, tag, kind, ...paths, width: width!, height: height!, durationSec }
     }),
     folder: files.work(id),
     scratchFolder

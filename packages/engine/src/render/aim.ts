@@ -14,7 +14,6 @@ import type { DepthMap } from '../depth/depthMap'
 import { resamplePlane, toBytes } from '../planes/filters'
 import { sizeWithArea } from '../planes/pixels'
 import { clamp01 } from './numbers'
-import type { Picture } from './photo'
 
 /** With no subject known: heads are more often above the middle than below it. */
 const UNKNOWN_SUBJECT = { x: 0.5, y: 0.4 }
@@ -37,10 +36,10 @@ function covering(centre: number, reach: number, low: number, high: number): num
 }
 
 /** The middle of the photo, as the Composer shows it, moved only if it would cut the main face. */
-export async function cropToFaces(picture: Picture, stage: Stage): Promise<Region> {
+export async function cropToFaces(picture: string | undefined, stage: Stage): Promise<Region> {
   const middle = framedRegion(WHOLE_PHOTO, stage)
   const [width, height] = [middle.right - middle.left, middle.bottom - middle.top]
-  if (typeof picture !== 'string' || width * height > NEARLY_WHOLE) return middle
+  if (!picture || width * height > NEARLY_WHOLE) return middle
   const framings = await sight().call('suggestFramings', await smallCopy(picture), null)
   const face = framings.find(({ kind }) => kind === 'face')?.keep
   if (!face) return middle

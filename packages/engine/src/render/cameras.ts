@@ -1,4 +1,10 @@
-import type { ClipRequest, FilmContext, FilmRequest, RenderContext } from '@photovideo/domain'
+import {
+  smallestPathOf,
+  type ClipRequest,
+  type FilmContext,
+  type FilmRequest,
+  type RenderContext
+} from '@photovideo/domain'
 import { estimateDepth } from '../depth/estimateDepth'
 import { requiredInput } from './inputs'
 import { paintFilm } from './paintFilm'
@@ -7,17 +13,18 @@ import type { Scene } from './scene'
 
 type Order = Pick<ClipRequest, 'inputs'>
 
-function flatScene(order: Order): Scene {
-  return { picture: requiredInput(order, 'image').path, depth: null }
+function flatScene(order: Order): Required<Scene> {
+  const photo = requiredInput(order, 'image')
+  return { picture: photo.path, smallCopy: smallestPathOf(photo), depth: null }
 }
 
 /** It fails without a depth model: flat motion is never passed off as depth. */
 function deepScene(order: Order): Scene {
-  const picture = requiredInput(order, 'image').path
-  const depth = estimateDepth(picture)
+  const scene = flatScene(order)
+  const depth = estimateDepth(scene.smallCopy)
   // Something else may fail before the depth is awaited.
   depth.catch(() => {})
-  return { picture, depth }
+  return { ...scene, depth }
 }
 
 export async function makeDepthCamera(request: ClipRequest, context: RenderContext): Promise<void> {

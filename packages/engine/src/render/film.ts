@@ -33,22 +33,19 @@ export type LayOut = (bench: Bench) => Promise<Script>
 /** The share of a clip's progress that preparing its pictures stands for. */
 const PREPARATION = 0.1
 
-/**
- * Paints a clip and encodes it. The encoder and the painters start up while `prepare` decodes and
- * finds depth.
- */
+/** Paints a clip and encodes it. `prepare` decodes its pictures and finds their depth. */
 export function film(
   request: ClipRequest,
   { signal, onProgress }: RenderContext,
   prepare: () => Promise<LayOut>
 ): Promise<void> {
-  const { outputPath, size, fps, keyframes } = request
   const frames = [...Array(request.frames).keys()]
   const shoot = async (bench: Bench): Promise<void> => {
-    const encoder = openEncoder({ outputPath, size, fps, keyframes, painted: true, signal })
+    onProgress(PREPARATION / 5)
+    const layOut = await unlessAborted(prepare(), signal)
+    // Not sooner: the network keeps every core busy, and laying out keeps only one.
+    const encoder = openEncoder({ ...request, painted: true, signal })
     try {
-      onProgress(PREPARATION / 5)
-      const layOut = await unlessAborted(prepare(), signal)
       await streamFrames(bench, await layOut(bench), { ...request, frames }, async (pixels, at) => {
         signal.throwIfAborted()
         await encoder.write(pixels)
@@ -59,7 +56,7 @@ export function film(
       encoder.stop()
     }
   }
-  return inTurn(size, signal, () => withBench(shoot))
+  return inTurn(request.size, signal, () => withBench(shoot))
 }
 
 /** From 0 at a clip's first frame to 1 at its last. */

@@ -41,7 +41,7 @@ function workOf({ plan, pieces, fps }: FilmRequest): ShotWork[] {
 }
 
 async function paintShots(
-  reel: Encoder,
+  startReel: () => Encoder,
   request: FilmRequest,
   { signal, onProgress }: FilmContext,
   direct: (order: SceneOrder) => Promise<LayOut>
@@ -53,6 +53,7 @@ async function paintShots(
     const { index, written, held } = shot
     const order = { ...request, frames: shot.frames, shot: { plan, index } }
     const layOut = await unlessAborted(direct(order), signal)
+    const reel = startReel()
     const frames = [...new Set([...written, ...held])]
     const use = async (pixels: Uint8Array, frame: number): Promise<void> => {
       await shotBefore
@@ -83,16 +84,19 @@ export function paintFilm(
   context: FilmContext,
   direct: (order: SceneOrder) => Promise<LayOut>
 ): Promise<void> {
-  const { size, fps, pieces } = request
+  const { size, pieces } = request
   const { signal, scratchFolder: folder, onPiece } = context
   const lengths = pieces.map(({ frames }) => frames)
   return inTurn(size, signal, async () => {
-    const reel = openReel({ size, fps, lengths, folder, painted: true, signal, onPiece })
+    let reel: Encoder | undefined
+    // Not before the depth is found, which keeps every core busy.
+    const startReel = (): Encoder =>
+      (reel ??= openReel({ ...request, lengths, folder, painted: true, signal, onPiece }))
     try {
-      await paintShots(reel, request, context, direct)
-      await reel.finish()
+      await paintShots(startReel, request, context, direct)
+      await reel?.finish()
     } finally {
-      reel.stop()
+      reel?.stop()
     }
   })
 }

@@ -38,7 +38,7 @@ export async function directScene(scene: Scene, order: SceneOrder): Promise<LayO
   const [pixels, depth, crop] = await Promise.all([
     photo.decode(widthNeeded(ends, size)),
     scene.depth,
-    shot ? null : cropToFaces(scene.picture, stage)
+    shot ? null : cropToFaces(scene.smallCopy, stage)
   ])
   const framing = crop ? aimAtSubject(depth, crop, ends) : WHOLE_PHOTO
   const path = filmPaths(order, stage, framing)[shot?.index ?? 0]!

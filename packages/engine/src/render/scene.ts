@@ -9,6 +9,8 @@ import type { Bench } from './workshop'
 
 export interface Scene {
   picture: Picture
+  /** Where to look for faces, which a crop then spares. */
+  smallCopy?: string
   /** Null for flat motion. A promise is awaited while the picture is decoded. */
   depth: DepthMap | Promise<DepthMap> | null
 }

@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs'
-import { open } from 'node:fs/promises'
 import { join } from 'node:path'
 import { fileArg } from '../ffmpeg/runFfmpeg'
 import { TICKS_PER_SECOND, finalCodecArgs, type FinalCoding } from '../video/finalEncoding'
 import { pipeFramesTo, type Encoder, type RawFrames } from '../video/openEncoder'
-import { findBox } from '../video/quickTime'
+import { readFinalVideo } from '../video/readFinalVideo'
 
 export interface ReelOptions extends RawFrames, Pick<FinalCoding, 'painted'> {
   /** Each piece's frames. */
@@ -13,15 +12,12 @@ export interface ReelOptions extends RawFrames, Pick<FinalCoding, 'painted'> {
   onPiece(piece: number, path: string): Promise<void>
 }
 
-/** A piece's index is written last. ffmpeg carries on if the disk had no room for it. */
-async function isWhole(path: string): Promise<boolean> {
-  const file = await open(path)
-  try {
-    const index = await findBox(file, 'moov').catch(() => null)
-    return index?.end === (await file.stat()).size
-  } finally {
-    await file.close()
-  }
+/** ffmpeg carries on when the disk has no room for a piece's end, and fails only later. */
+function isWhole(path: string): Promise<boolean> {
+  return readFinalVideo(path).then(
+    () => true,
+    () => false
+  )
 }
 
 /**

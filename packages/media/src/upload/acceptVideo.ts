@@ -2,7 +2,7 @@ import { LIMITS, wholeSeconds } from '@photovideo/domain'
 import { blameFile, unusableInput } from '../faults'
 import { fileArg, runFfmpeg } from '../ffmpeg/runFfmpeg'
 import { pictureFormat, readHead } from '../picture/pictureFormat'
-import { writeVideoPreview } from '../preview'
+import { writeVideoPreview } from '../video/writeVideoPreview'
 import { MP4_VIDEO_CODECS, NO_METADATA_ARGS } from '../video/finalEncoding'
 import {
   READ_TIME_LIMIT_MS,

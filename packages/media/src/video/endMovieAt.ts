@@ -1,13 +1,7 @@
 import { open } from 'node:fs/promises'
-import { childBoxes, findBox, readRange } from './quickTime'
+import { childrenOf, findBox, readRange } from './quickTime'
 
 const EDIT_BYTES = 12
-
-function childrenOf(parent: Buffer, wanted: string): Buffer[] {
-  return childBoxes(parent)
-    .filter(({ type }) => type === wanted)
-    .map(({ bytes }) => bytes)
-}
 
 /** A box's version is its ninth byte; ffmpeg uses the wide form only for movies that last days. */
 function capDuration(box: Buffer | undefined, at: number, ticks: number): void {

@@ -1,8 +1,11 @@
+import { buffer } from 'node:stream/consumers'
 import type { Size } from '@photovideo/domain'
+import sharp from 'sharp'
 import { fileArg } from '../ffmpeg/runFfmpeg'
 import { startTool } from '../ffmpeg/startTool'
+import { previewSize, writePreview } from '../preview'
 import { finalVideoArgs, type FinalCoding } from './finalEncoding'
-import { EXACT_SCALING, RGB_TO_VIDEO, TAG_BT709 } from './videoInput'
+import { EXACT_SCALING, RGB_TO_VIDEO, TAG_BT709, VIDEO_TO_RGB } from './videoInput'
 
 /** `yuv420p` is planar, BT.709 and limited range; `rgb24` is sRGB. */
 export type PixelFormat = 'yuv420p' | 'rgb24'
@@ -16,6 +19,8 @@ export interface RawFrames {
   outputSize?: Size
   /** Runs last. */
   filter?: string
+  /** Gets a preview of the first frame. */
+  thumbnailPath?: string
   signal?: AbortSignal
 }
 
@@ -35,8 +40,14 @@ export function frameBytes({ width, height }: Size, pixelFormat: PixelFormat): n
   return width * height * (pixelFormat === 'rgb24' ? 3 : 1.5)
 }
 
+function firstFrameArgs(filters: string[], { width, height }: Size): string[] {
+  const shrunk = [...filters, `scale=${width}:${height}:${EXACT_SCALING}`, VIDEO_TO_RGB]
+  return ['-vf', `trim=end_frame=1,${shrunk.join(',')}`, '-f', 'rawvideo', 'pipe:1']
+}
+
 export function pipeFramesTo(outputArgs: readonly string[], options: RawFrames): Encoder {
-  const { size, fps, pixelFormat = 'yuv420p', outputSize, signal } = options
+  const { size, fps, pixelFormat = 'yuv420p', outputSize, thumbnailPath, signal } = options
+  const small = previewSize(outputSize ?? size)
   const filters = [
     ...(pixelFormat === 'rgb24' ? [RGB_TO_VIDEO] : []),
     TAG_BT709,
@@ -49,11 +60,12 @@ export function pipeFramesTo(outputArgs: readonly string[], options: RawFrames):
     [
       ...['-y', '-f', 'rawvideo', '-pix_fmt', pixelFormat, '-framerate', String(fps)],
       ...['-video_size', `${size.width}x${size.height}`, '-i', 'pipe:0', '-vf', filters.join(',')],
-      ...outputArgs
+      ...outputArgs,
+      ...(thumbnailPath ? firstFrameArgs(filters, small) : [])
     ],
     { signal }
   )
-  ffmpeg.stdout.resume()
+  const firstFrame = buffer(ffmpeg.stdout)
   return {
     async write(frame) {
       const failed = await new Promise((resolve) => ffmpeg.stdin.write(frame, resolve))
@@ -63,6 +75,8 @@ export function pipeFramesTo(outputArgs: readonly string[], options: RawFrames):
     async finish() {
       ffmpeg.stdin.end()
       await ffmpeg.done
+      if (!thumbnailPath) return
+      await writePreview(sharp(await firstFrame, { raw: { ...small, channels: 3 } }), thumbnailPath)
     },
     stop: ffmpeg.stop
   }

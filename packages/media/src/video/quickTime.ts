@@ -41,6 +41,12 @@ export function childBoxes(parent: Buffer): { type: string; bytes: Buffer }[] {
   return children
 }
 
+export function childrenOf(parent: Buffer, wanted: string): Buffer[] {
+  return childBoxes(parent)
+    .filter(({ type }) => type === wanted)
+    .map(({ bytes }) => bytes)
+}
+
 export async function readRange(file: FileHandle, start: number, end: number): Promise<Buffer> {
   return (await file.read(Buffer.alloc(end - start), 0, end - start, start)).buffer
 }

@@ -13,6 +13,14 @@ export interface MadeFile {
 /** A mode's way from inputs to one file for each variation. */
 export type Recipe = (production: Production, split: SplitProgress) => Promise<MadeFile[]>
 
-export function resultPath({ folder }: Work, variation: number, extension: string): string {
+export function resultPath(
+  { folder }: Pick<Work, 'folder'>,
+  variation: number,
+  extension: string
+): string {
   return join(folder, `result-${variation}${extension}`)
+}
+
+export function thumbnailOf(resultPath: string): string {
+  return resultPath.replace(/\.\w+$/, '-thumbnail.jpg')
 }

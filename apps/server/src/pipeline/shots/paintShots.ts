@@ -4,10 +4,10 @@ import type { FilmPiece, ShotFrames } from '@photovideo/domain'
 import type { PicturePiece } from '@photovideo/media'
 import type { FilmPainter } from '../../providers/provider'
 import { makeParent } from '../../storage/jobFiles'
-import { newPartsFolder } from '../keptFiles'
+import { keepIfWritten, newPartsFolder } from '../keptFiles'
 import type { Production } from '../production'
 import type { PartProgress } from '../progress'
-import { ALL_BUT_STORED, joinWindowPath, shotPath } from './shotStore'
+import { ALL_BUT_STORED, filmThumbnailPath, joinWindowPath, shotPath } from './shotStore'
 
 /** A shot's own file starts where its join ends, since a painter can paint the join afresh. */
 function piecesOf(folder: string, cut: ShotFrames): (FilmPiece & { path: string })[] {
@@ -37,9 +37,9 @@ export async function paintShots(
     for (const { index } of cuts) if (existsSync(shotPath(folder, index))) report(index, 1)
   }
   reportStored()
-  if (pieces.length > 0) {
-    await paint(
-      { prompt, inputs, size, fps, seed, plan: work.shotPlan!, pieces },
+  const paintPieces = (thumbnailPath?: string): Promise<void> =>
+    paint(
+      { prompt, inputs, size, fps, seed, plan: work.shotPlan!, pieces, thumbnailPath },
       {
         signal,
         scratchFolder: newPartsFolder(work),
@@ -50,6 +50,7 @@ export async function paintShots(
         }
       }
     )
-  }
+  if (pieces[0] === all[0]) await keepIfWritten(work, filmThumbnailPath(folder), paintPieces)
+  else if (pieces.length > 0) await paintPieces()
   return all.map(({ path, frames }) => ({ path, frames }))
 }
