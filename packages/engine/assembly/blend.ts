@@ -1,6 +1,6 @@
 import { CELL, nearestWhole, storeBytes } from './cells'
 
-/** Shares are in 32768ths while they are blended across a cell, and in 256ths when they are used. */
+/** Shares are in 32768ths. */
 const WHOLE: f32 = 32767
 
 /** A mask's shares along one edge of a cell, for 8 luma samples or 4 chroma pairs. */
@@ -39,15 +39,14 @@ export function blend(
       const upper = mask + (row * columns + column) * 4
       const top = edge(upper, gains, across)
       const step = i16x8.shr_s(i16x8.sub(edge(upper + columns * 4, gains, across), top), rowsShift)
-      let share = i16x8.add(top, i16x8.splat(64))
+      let share = top
       let at = (row << rowsShift) * stride + column * CELL
       const end = at + (stride << rowsShift)
       do {
         const from = v128.load8x8_u(plane + at)
         const toward = other ? v128.load8x8_u(other + at) : plain
-        const change = i16x8.mul(i16x8.sub(toward, from), i16x8.shr_u(share, 7))
-        const sum = i16x8.add(i16x8.add(i16x8.shl(from, 8), change), i16x8.splat(128))
-        storeBytes(plane + at, i16x8.shr_u(sum, 8))
+        const change = i16x8.q15mulr_sat_s(i16x8.sub(toward, from), share)
+        storeBytes(plane + at, i16x8.add(from, change))
         share = i16x8.add(share, step)
         at += stride
       } while (at !== end)

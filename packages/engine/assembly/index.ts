@@ -2,7 +2,8 @@
 // They own no memory: every address comes from the caller, so threads can share one heap.
 // Hot loops are `do ... while` or written out, since V8 lifts nothing out of a `for` loop.
 export { blend } from './blend'
-export { developPlane, rgbToPlate } from './colour'
+export { rgbToPlate } from './colour'
+export { developPlane, setVignette } from './develop'
 export { blurRelief, skirtRelief } from './relief'
 export { stackRows } from './sample'
 export { placeNodes, readRelief, setSight, solveNearness } from './solve'

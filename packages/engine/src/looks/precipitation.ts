@@ -63,18 +63,23 @@ function drawStreak(surface: Surface, particle: Particle): void {
   const opacity = particle.opacity * (0.45 + 0.2 * nearness) * Math.sqrt(thickness / reach)
   const stride = grid.columns * CELL
   const top = Math.max(0, Math.ceil(particle.y) | 0)
-  const end = Math.min(grid.size.height, Math.ceil(particle.y + length))
+  const end = Math.min(grid.size.height, Math.ceil(particle.y + length) | 0)
   const [perRow, perColumn] = [1 / length, 1 / reach]
-  let seen = 0
-  for (let y = top; y < end; y++) {
-    const along = (y - particle.y) * perRow
-    const centre = particle.x + (y - particle.y) * RAIN_SLANT
-    if ((y - top) % CELL === 0) seen = 4 * opacity * visibility(surface, particle, centre, y)
+  const { width } = grid.size
+  const { x: startX, y: startY } = particle
+  if (startX - reach > width || startX + length * RAIN_SLANT + reach < 0) return
+  for (let band = top; band < end; band += CELL) {
+    const bandX = startX + (band - startY) * RAIN_SLANT
+    const seen = 4 * opacity * visibility(surface, particle, bandX, band)
     if (seen === 0) continue
-    const shown = seen * along * (1 - along)
-    const right = Math.min(grid.size.width, Math.ceil(centre + reach) | 0)
-    for (let x = Math.max(0, Math.ceil(centre - reach) | 0); x < right; x++) {
-      whiten(luma, y * stride + x, RAIN_LUMA, shown * (1 - Math.abs(x - centre) * perColumn))
+    for (let y = band; y < Math.min(end, band + CELL); y++) {
+      const along = (y - startY) * perRow
+      const centre = startX + (y - startY) * RAIN_SLANT
+      const shown = seen * along * (1 - along)
+      const right = Math.min(width, Math.ceil(centre + reach) | 0)
+      for (let x = Math.max(0, Math.ceil(centre - reach) | 0); x < right; x++) {
+        whiten(luma, y * stride + x, RAIN_LUMA, shown * (1 - Math.abs(x - centre) * perColumn))
+      }
     }
   }
 }

@@ -62,6 +62,7 @@ export interface Kernels {
     chromaStride: number,
     halved: boolean
   ): void
+  setVignette(shape: Address, amount: number, level: number): void
   developPlane(
     luma: Address,
     chroma: Address,

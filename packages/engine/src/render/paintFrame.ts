@@ -22,18 +22,23 @@ function blend(
   kernels.blend(chroma, other.chroma, NO_CHROMA, ...shares, true)
 }
 
-function develop({ kernels }: Easel, { grid, scratch, grade, target }: FrameOrder): void {
+/** Applies the look and packs the frame. A vignette's black or white is graded like the rest. */
+function develop({ kernels }: Easel, order: FrameOrder): void {
+  const { grid, scratch, grade, vignette = { shape: 0, amount: 0 } } = order
   const { luma, chroma } = scratch.canvases[0]!
-  const { width, height } = grid.size
-  const canvas = [luma, chroma, grid.columns * CELL] as const
-  const area = width * height
-  kernels.developPlane(...canvas, target, width, height, 0, ...grade[0])
-  kernels.developPlane(...canvas, target + area, width / 2, height / 2, 1, ...grade[1])
-  kernels.developPlane(...canvas, target + area * 1.25, width / 2, height / 2, 2, ...grade[2])
+  const corner = (vignette.amount > 0 ? BLACK : WHITE) - NO_CHROMA
+  let target = order.target
+  for (const [plane, row] of grade.entries()) {
+    const scale = plane === 0 ? 1 : 0.5
+    const size = [grid.size.width * scale, grid.size.height * scale] as const
+    kernels.setVignette(vignette.shape, Math.abs(vignette.amount), row[0] * corner + row[3])
+    kernels.developPlane(luma, chroma, grid.columns * CELL, target, ...size, plane, ...row)
+    target += size[0] * size[1]
+  }
 }
 
 export function paintFrame(easel: Easel, order: FrameOrder): void {
-  const { grid, scratch, layer, entering, weather, vignette } = order
+  const { grid, scratch, layer, entering, weather } = order
   const nodes = (address: Address): Float32Array =>
     new Float32Array(easel.buffer, address, grid.columns * grid.rows)
   const nearness = nodes(scratch.nearness[0]!)
@@ -55,10 +60,6 @@ export function paintFrame(easel: Easel, order: FrameOrder): void {
       chroma: new Uint8Array(easel.buffer, chroma, (chroma - luma) / 2)
     }
     drawPrecipitation({ ...planes, nearness, grid }, weather)
-  }
-  if (vignette) {
-    const { shape, amount } = vignette
-    blend(easel, order, amount > 0 ? BLACK : WHITE, shape, Math.abs(amount))
   }
   develop(easel, order)
 }

@@ -75,7 +75,7 @@ export interface FrameRecipe {
   /** A second picture that takes over as `progress` goes from 0 to 1. */
   entering?: { layer: Layer; progress: number }
   weather?: Weather
-  /** `shape` is a mask of nodes; the amount is as in `LookRecipe`. */
+  /** `shape` is a table of shares, as in `assembly/develop.ts`; the amount is as in `LookRecipe`. */
   vignette?: { shape: Address; amount: number }
   /** On Y, U and V about 128. */
   grade: ColourMatrix

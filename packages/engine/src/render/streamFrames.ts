@@ -45,11 +45,16 @@ function allocateScratch(bench: Bench, { columns, rows }: Grid, takes: Take[]): 
   }
 }
 
-function vignetteShape({ size, columns, rows }: Grid): Float32Array {
-  const shape = new Float32Array(columns * rows)
-  for (let node = 0; node < shape.length; node++) {
-    const [x, y] = [(node % columns) * CELL, Math.floor(node / columns) * CELL]
-    shape[node] = vignetteAt(x / size.width - 0.5, y / size.height - 0.5)
+/** A share for each chroma sample, in 32768ths. Its lower half mirrors its upper. */
+function vignetteShape(frame: Size): Int16Array {
+  const [width, height] = [frame.width / 2, frame.height / 2]
+  const shape = new Int16Array(width * height)
+  for (let y = 0; y < height / 2; y++) {
+    const row = shape.subarray(y * width, (y + 1) * width)
+    for (let x = 0; x < width; x++) {
+      row[x] = 32_767 * vignetteAt((x + 0.5) / width - 0.5, (y + 0.5) / height - 0.5)
+    }
+    shape.set(row, (height - 1 - y) * width)
   }
   return shape
 }
@@ -61,15 +66,14 @@ function layerOf({ views, plates, relief }: Take, frame: number): Layer {
 
 function recipesFor(
   bench: Bench,
-  grid: Grid,
   script: Script,
-  { fps, seed }: Format
+  { size, fps, seed }: Format
 ): (frame: number) => FrameRecipe {
   const { take, entering, brightness, startSec = 0 } = script
   const { look, atmosphere } = script.direction
   const light = atmosphere ? ATMOSPHERES[atmosphere].grade : {}
   const amount = look ? LOOKS[look].vignette : 0
-  const shape = amount ? bench.store(vignetteShape(grid)) : 0
+  const shape = amount ? bench.store(vignetteShape(size)) : 0
   return (frame) => {
     const strength = script.strength?.(frame) ?? 1
     const moment = { strength, seconds: startSec + frame / fps, view: take.views[frame]! }
@@ -106,7 +110,7 @@ export async function streamFrames(
   const scratches = Array.from({ length: bench.painters }, () =>
     allocateScratch(bench, grid, takes)
   )
-  const recipeAt = recipesFor(bench, grid, script, format)
+  const recipeAt = recipesFor(bench, script, format)
   const weights = bench.store(FILTER_WEIGHTS)
   const bytes = frameBytes(format.size, 'yuv420p')
   const started: Promise<void>[] = []
