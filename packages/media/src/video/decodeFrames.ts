@@ -5,7 +5,12 @@ import { frameBytes, type PixelFormat } from './openEncoder'
 import { READ_TIME_LIMIT_MS, probeVideo, type VideoFormat } from './probeVideo'
 import { VIDEO_TO_RGB, normaliseVideoFilter, videoInputArgs, type VideoShape } from './videoInput'
 
-export interface DecodeOptions extends VideoShape, ToolOptions {
+interface RawOptions extends ToolOptions {
+  /** Provides the memory for each frame. */
+  newFrame?(bytes: number): Buffer
+}
+
+export interface DecodeOptions extends VideoShape, RawOptions {
   pixelFormat?: PixelFormat
   startSec?: number
   /** Fails on damage that a player would paint over. */
@@ -14,27 +19,39 @@ export interface DecodeOptions extends VideoShape, ToolOptions {
   probe?: VideoFormat
 }
 
+const nowhere = new MessageChannel().port1
+nowhere.close()
+
+/**
+ * Frees a chunk now, by sending its memory to a closed port. Left as garbage, every 64 MB of them
+ * sets off a collection of the whole heap, which in all takes longer than decoding does.
+ */
+function discard({ buffer, byteLength }: Buffer<ArrayBuffer>): void {
+  if (byteLength === buffer.byteLength) nowhere.postMessage(null, [buffer])
+}
+
 /** The frames that ffmpeg makes from these arguments, each in memory of its own. */
 export async function* readRawFrames(
   args: readonly string[],
   bytesPerFrame: number,
-  options: ToolOptions
+  { newFrame = Buffer.allocUnsafeSlow, ...options }: RawOptions
 ): AsyncGenerator<Buffer> {
   const raw = ['-vsync', 'passthrough', '-f', 'rawvideo', 'pipe:1']
   const ffmpeg = startTool('ffmpeg', ['-nostdin', ...args, ...raw], options)
   try {
-    let frame = Buffer.allocUnsafeSlow(bytesPerFrame)
+    let frame = newFrame(bytesPerFrame)
     let filled = 0
-    for await (const chunk of ffmpeg.stdout as AsyncIterable<Buffer>) {
+    for await (const chunk of ffmpeg.stdout as AsyncIterable<Buffer<ArrayBuffer>>) {
       for (let taken = 0; taken < chunk.length;) {
         const copied = chunk.copy(frame, filled, taken)
         taken += copied
         filled += copied
         if (filled < bytesPerFrame) continue
         yield frame
-        frame = Buffer.allocUnsafeSlow(bytesPerFrame)
+        frame = newFrame(bytesPerFrame)
         filled = 0
       }
+      discard(chunk)
     }
     await ffmpeg.done
   } finally {
