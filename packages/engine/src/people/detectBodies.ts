@@ -18,7 +18,6 @@ export interface Detection {
 const SIDE = 224
 const VALUES = 12
 const LEAST_SCORE = 0.5
-const detector = poseModel('pose_solution_packed_assets.data', SIDE)
 
 const ANCHORS: Point[] = [
   { cells: 28, each: 2 },
@@ -30,6 +29,10 @@ const ANCHORS: Point[] = [
     return { x: ((cell % cells) + 0.5) / cells, y: (Math.floor(cell / cells) + 0.5) / cells }
   })
 )
+const detector = poseModel('pose_solution_packed_assets.data', SIDE, [
+  ANCHORS.length,
+  ANCHORS.length * VALUES
+])
 
 /** The best of each cluster of detections of one face, best first. */
 export function distinctDetections(detections: readonly Detection[]): Detection[] {

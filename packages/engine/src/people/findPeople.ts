@@ -39,7 +39,7 @@ export async function findPeople(
   const likeliest = distinctDetections(detections).slice(0, MOST_PEOPLE)
   for (const { face, body } of likeliest.sort((a, b) => b.body.side - a.body.side)) {
     if (people.length === most) break
-    const pose = await readPose(picture, body, 'careful')
+    const pose = await readPose(picture, body)
     if (!pose || pose.presence < SURE_PRESENCE) continue
     if (distance(pose.landmarks[NOSE]!, face) < face.side) people.push(pose)
   }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { dirname, join } from 'node:path'
 import { compileFunction } from 'node:vm'
+import { keepOutputs } from './keepOutputs'
 
 /** Takes a square of RGB values and gives each output by its length, which tells them apart. */
 export type SquareModel = (input: Float32Array<ArrayBuffer>) => Promise<Map<number, Float32Array>>
@@ -33,15 +34,22 @@ async function startRuntime(): Promise<LiteRt> {
   return liteRt
 }
 
+function readModel(file: string, outputLengths: readonly number[]): Uint8Array {
+  const model = readFileSync(requireHere.resolve(`@mediapipe/pose/${file}`))
+  keepOutputs(model, outputLengths)
+  return new Uint8Array(model)
+}
+
 /** One of @mediapipe/pose's models, loaded at its first use. Only for worker threads. */
-export function poseModel(file: string, side: number): SquareModel {
+export function poseModel(
+  file: string,
+  side: number,
+  outputLengths: readonly number[]
+): SquareModel {
   let compiled: ReturnType<LiteRt['loadAndCompile']> | undefined
   return async (input) => {
     const { loadAndCompile, Tensor } = await (runtime ??= startRuntime())
-    compiled ??= loadAndCompile(
-      new Uint8Array(readFileSync(requireHere.resolve(`@mediapipe/pose/${file}`))),
-      { accelerator: 'wasm' }
-    )
+    compiled ??= loadAndCompile(readModel(file, outputLengths), { accelerator: 'wasm' })
     const tensor = new Tensor(input, [1, side, side, 3])
     const outputs = await (await compiled).run([tensor])
     const values = outputs.map((output) => output.toTypedArray() as Float32Array)

@@ -8,12 +8,15 @@ export interface Landmark extends Point {
   visibility: number
 }
 
-export interface Pose {
+export interface Sighting {
   /** MediaPipe's 33, in the picture's pixels. */
   landmarks: Landmark[]
   /** Where to look for this person again. */
   body: Square
   presence: number
+}
+
+export interface Pose extends Sighting {
   matte: { square: Square; logits: Float32Array }
 }
 
@@ -24,19 +27,14 @@ const POINTS = LANDMARKS + 6
 const VALUES = 5
 const LEAST_PRESENCE = 0.5
 
-const MODELS = {
-  quick: poseModel('pose_landmark_lite.tflite', SIDE),
-  careful: poseModel('pose_landmark_full.tflite', SIDE)
-}
-export type Care = keyof typeof MODELS
+const SIGHTING_OUTPUTS = [1, POINTS * VALUES]
+const quickModel = poseModel('pose_landmark_lite.tflite', SIDE, SIGHTING_OUTPUTS)
+const carefulModel = poseModel('pose_landmark_full.tflite', SIDE, [
+  ...SIGHTING_OUTPUTS,
+  SIDE * SIDE
+])
 
-/** The pose of the person in a square, or null if there is none. */
-export async function readPose(
-  picture: RgbPixels,
-  square: Square,
-  care: Care
-): Promise<Pose | null> {
-  const outputs = await MODELS[care](sampleSquare(picture, square, SIDE, 0))
+function sightingIn(square: Square, outputs: Map<number, Float32Array>): Sighting | null {
   const presence = outputs.get(1)![0]!
   if (presence < LEAST_PRESENCE) return null
   const values = outputs.get(POINTS * VALUES)!
@@ -47,9 +45,20 @@ export async function readPose(
   return {
     landmarks: Array.from({ length: LANDMARKS }, (_, index) => point(index)),
     body: squareAroundBody(point(LANDMARKS), point(LANDMARKS + 1)),
-    presence,
-    matte: { square, logits: outputs.get(SIDE * SIDE)! }
+    presence
   }
+}
+
+/** The pose of the person in a square, or null if there is none. */
+export async function readPose(picture: RgbPixels, square: Square): Promise<Pose | null> {
+  const outputs = await carefulModel(sampleSquare(picture, square, SIDE, 0))
+  const sighting = sightingIn(square, outputs)
+  return sighting && { ...sighting, matte: { square, logits: outputs.get(SIDE * SIDE)! } }
+}
+
+/** The same from a smaller model, and with no matte: quick enough to follow a video. */
+export async function glanceAtPose(picture: RgbPixels, square: Square): Promise<Sighting | null> {
+  return sightingIn(square, await quickModel(sampleSquare(picture, square, SIDE, 0)))
 }
 
 /** How surely each pixel of the picture belongs to one of these people. */
