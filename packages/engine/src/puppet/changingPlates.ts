@@ -20,14 +20,14 @@ function noting(bench: Bench, held: Set<Address>): Bench {
 }
 
 /**
- * A take whose picture is drawn afresh for each frame, into shared memory. Only the frames that
- * are under way hold any.
+ * A take whose picture is drawn afresh for each frame, in RGB. Only the frames that are under way
+ * hold any memory.
  */
 export function changingPlates(
   bench: Bench,
   { width, height }: Size,
   views: CameraView[],
-  draw: (frame: number, rgb: Uint8Array) => Promise<void>
+  draw: (frame: number, canvas: Address) => Promise<void>
 ): Pick<Script, 'take' | 'beforeFrame'> {
   const shape = {
     width,
@@ -38,16 +38,17 @@ export function changingPlates(
   }
   const plates: Plate[] = []
   const slots = Array.from({ length: framesAhead(bench) }, () => ({
-    rgb: new Uint8Array(new SharedArrayBuffer(3 * width * height)),
+    canvas: bench.allocate(3 * width * height),
     held: new Set<Address>()
   }))
   return {
     take: { views, plates, relief: null },
     async beforeFrame(frame) {
-      const { rgb, held } = slots[frame % slots.length]!
+      const { canvas, held } = slots[frame % slots.length]!
       const own = noting(bench, held)
       held.forEach(own.free)
-      await draw(frame, rgb)
+      await draw(frame, canvas)
+      const rgb = bench.bytesAt(canvas, 3 * width * height)
       plates[frame] = await storePlate(own, shape, { rgb })
     }
   }

@@ -1,3 +1,4 @@
+import type { Region } from '@photovideo/domain'
 import { distance, type Point } from '../people/square'
 import { fillHoles } from '../planes/fillHoles'
 import { boxBlur, dilate } from '../planes/filters'
@@ -87,26 +88,52 @@ export function cutParts(picture: RgbPixels, matte: Plane, rest: Skeleton): Laye
   }
 
   const seam = Math.max(1, Math.round(torso / 70))
-  return parts.map((part) => {
-    const share = boxBlur(dilate(shares.get(part)!, seam), seam).data
-    const alpha = {
-      width,
-      height,
-      data: matte.data.map((value, at) => (value * share[at]!) / 255 + 0.5)
+  return parts.map((part) => ({
+    part,
+    alpha: softShare(matte, shares.get(part)!, seam),
+    pixels: part === 'body' ? withoutArms(picture, matte, hidden, 2 * seam) : picture
+  }))
+}
+
+/** The smallest box, in pixels, that holds all that a share covers and this margin around it. */
+function boxAround({ width, height, data }: Plane, margin: number): Region {
+  const box = { left: width, top: height, right: 0, bottom: 0 }
+  for (let y = 0; y < height; y++) {
+    const row = data.subarray(y * width, (y + 1) * width)
+    const first = row.indexOf(255)
+    if (first < 0) continue
+    box.left = Math.min(box.left, Math.max(0, first - margin))
+    box.right = Math.max(box.right, Math.min(width, row.lastIndexOf(255) + 1 + margin))
+    box.top = Math.min(box.top, Math.max(0, y - margin))
+    box.bottom = Math.min(height, y + 1 + margin)
+  }
+  return box
+}
+
+/** A part's share of the matte, spread a little and softened. Most parts are a small piece of it. */
+function softShare(matte: Plane, share: Plane, seam: number): Plane {
+  const alpha = { ...matte, data: new Uint8Array(matte.data.length) }
+  const { left, top, right, bottom } = boxAround(share, 3 * seam)
+  if (left >= right) return alpha
+  const [width, height] = [right - left, bottom - top]
+  const rowStart = (y: number): number => (top + y) * matte.width + left
+  const data = new Uint8Array(width * height)
+  for (let y = 0; y < height; y++) {
+    data.set(share.data.subarray(rowStart(y), rowStart(y) + width), y * width)
+  }
+  const soft = boxBlur(dilate({ width, height, data }, seam), seam).data
+  for (let y = 0, from = 0; y < height; y++) {
+    for (let at = rowStart(y), end = at + width; at < end; at++) {
+      alpha.data[at] = (matte.data[at]! * soft[from++]!) / 255 + 0.5
     }
-    return {
-      part,
-      alpha,
-      pixels: part === 'body' ? withoutArms(picture, matte, dilate(hidden, 2 * seam)) : picture
-    }
-  })
+  }
+  return alpha
 }
 
 /** Fills where the arms lay from the body's own colours, not the background's. */
-function withoutArms(picture: RgbPixels, matte: Plane, hidden: Plane): RgbPixels {
+function withoutArms(picture: RgbPixels, matte: Plane, hidden: Plane, margin: number): RgbPixels {
   if (!hidden.data.includes(255)) return picture
-  return fillHoles(picture, {
-    ...hidden,
-    data: hidden.data.map((value, at) => (matte.data[at]! < 128 ? 255 : value))
-  })
+  const holes = dilate(hidden, margin)
+  for (let at = 0; at < holes.data.length; at++) if (matte.data[at]! < 128) holes.data[at] = 255
+  return fillHoles(picture, holes)
 }

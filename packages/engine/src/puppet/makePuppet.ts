@@ -21,10 +21,10 @@ import { meanLuma } from '../render/scene'
 import { progressPart } from '../threads/progressPart'
 import { withWorker, type WorkerCalls } from '../threads/workerCalls'
 import { changingPlates } from './changingPlates'
-import type { PuppetCalls } from './puppet.worker'
+import { performanceOf, type Performance } from './performance'
+import type { Puppet, PuppetCalls } from './puppet.worker'
+import { stagePuppet } from './stagePuppet'
 import { TRACKING_RATE, trackVideo } from './trackVideo'
-
-type Puppeteer = WorkerCalls<PuppetCalls>
 
 const WORKER = new URL('./puppet.worker.ts', import.meta.url)
 /** Fewer sightings than this are a passing mistake of the detector's. */
@@ -46,44 +46,54 @@ function nobodyIn(input: string): UserFacingError {
   )
 }
 
-/** Cuts out the character and teaches it the video's moves. Returns where its head is. */
+/** The character in movable parts, and where its head is. */
+async function cutOutCharacter(
+  path: string,
+  decoding: Promise<RgbPixels>,
+  signal: AbortSignal
+): Promise<{ puppet: Puppet; head: Region }> {
+  return withWorker(WORKER, signal, async (cutter: WorkerCalls<PuppetCalls>) => {
+    const [picture, small, depth] = await Promise.all([decoding, smallCopy(path), depthIfAny(path)])
+    const character = await sight().call('findCharacter', small, depth)
+    if (!character) throw nobodyIn('character image')
+    return { puppet: await cutter.call('cutOut', picture, character), head: character.head }
+  })
+}
+
+/** Prepares the character and tracks the video side by side. If one fails, the other is stopped. */
 async function rehearse(
-  puppeteer: Puppeteer,
-  picture: RgbPixels,
   request: ClipRequest,
+  decoding: Promise<RgbPixels>,
   context: RenderContext
-): Promise<Region> {
-  const { path } = requiredInput(request, 'character')
-  const eyes = sight()
-  const character = await eyes.call(
-    'findCharacter',
-    ...(await Promise.all([smallCopy(path), depthIfAny(path)]))
-  )
-  if (!character) throw nobodyIn('character image')
-  const [skeletons] = await Promise.all([
-    trackVideo(requiredInput(request, 'motionVideo'), request.frames / request.fps, context),
-    puppeteer.call('cutOut', picture, character)
-  ])
+): Promise<{ puppet: Puppet; head: Region; performance: Performance }> {
+  const over = new AbortController()
+  const signal = AbortSignal.any([context.signal, over.signal])
+  const video = requiredInput(request, 'motionVideo')
+  const [character, skeletons] = await Promise.all([
+    cutOutCharacter(requiredInput(request, 'character').path, decoding, signal),
+    trackVideo(video, request.frames / request.fps, { ...context, signal })
+  ]).finally(() => over.abort())
   if (skeletons.filter(Boolean).length < LEAST_SIGHTINGS) throw nobodyIn('motion video')
-  await puppeteer.call('rehearse', skeletons)
-  return character.head
+  return { ...character, performance: performanceOf(skeletons) }
 }
 
 export async function makePuppet(request: ClipRequest, context: RenderContext): Promise<void> {
   const photo = await openPhoto(requiredInput(request, 'character').path)
   const plainViews = viewsOf(request, photo.size, WHOLE_PHOTO)
-  await withWorker<PuppetCalls, void>(WORKER, context.signal, async (puppeteer) => {
-    const picture = await photo.decode(widthNeeded(plainViews, request.size))
-    const head = await rehearse(puppeteer, picture, request, progressPart(context, 0, TRACKING))
-    // Where the frame is a crop of the picture, it leaves the head some room above it.
-    const y = head.top + 0.32 * plainViews[0]!.height
-    const views = viewsOf(request, photo.size, { x: (head.left + head.right) / 2, y, zoom: 1 })
-    await film(request, progressPart(context, TRACKING, 1), async () => async (bench) => ({
-      ...changingPlates(bench, picture, views, (frame, rgb) =>
-        puppeteer.call('draw', (frame * TRACKING_RATE) / request.fps, rgb)
+  const decoding = photo.decode(widthNeeded(plainViews, request.size))
+  const rehearsal = rehearse(request, decoding, progressPart(context, 0, TRACKING))
+  const [picture, { puppet, head, performance }] = await Promise.all([decoding, rehearsal])
+  // Where the frame is a crop of the picture, it leaves the head some room above it.
+  const y = head.top + 0.32 * plainViews[0]!.height
+  const views = viewsOf(request, photo.size, { x: (head.left + head.right) / 2, y, zoom: 1 })
+  await film(request, progressPart(context, TRACKING, 1), async () => async (bench) => {
+    const draw = stagePuppet(bench, puppet, performance)
+    return {
+      ...changingPlates(bench, picture, views, (frame, canvas) =>
+        draw((frame * TRACKING_RATE) / request.fps, canvas)
       ),
       direction: readDirection(request.prompt),
       brightness: meanLuma(picture)
-    }))
+    }
   })
 }

@@ -25,8 +25,7 @@ export async function trackVideo(
   const skeletons: (Skeleton | null)[] = []
   let last = null as Square | null
   let framesLost = 0
-  for await (const data of decodeFrames(video.path, decoding)) {
-    signal.throwIfAborted()
+  const follow = async (data: Buffer): Promise<void> => {
     const pose = await sight().call(
       'followPerson',
       { ...size, data },
@@ -38,5 +37,15 @@ export async function trackVideo(
     skeletons.push(pose && skeletonOf(pose.landmarks))
     onProgress(skeletons.length / frames)
   }
+  // Each frame is decoded while the one before is read.
+  let following: Promise<void> | undefined
+  for await (const data of decodeFrames(video.path, decoding)) {
+    await following
+    signal.throwIfAborted()
+    following = follow(data)
+    // It is awaited in its turn; until then a failure is not an unhandled one.
+    following.catch(() => {})
+  }
+  await following
   return skeletons
 }

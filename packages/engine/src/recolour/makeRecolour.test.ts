@@ -1,4 +1,3 @@
-import { dirname } from 'node:path'
 import { colourGap, makeClip } from '@photovideo/media/testing'
 import { expect, it } from 'vitest'
 import { clipStudio, pixelAt } from '../render/testing/clips'
@@ -17,7 +16,7 @@ async function recolour(prompt: string) {
     ['-colorspace', 'smpte170m']
   )
   const inputs = [await input('sourceVideo', clip)]
-  const { first } = await shoot(makeRecolour, { prompt, inputs }, { scratchFolder: dirname(clip) })
+  const { first } = await shoot(makeRecolour, { prompt, inputs })
   return [0.2, 0.5, 0.8].map((x) => pixelAt(first, x, 0.5))
 }
 
@@ -32,4 +31,13 @@ it('gives the whole scene a look', async () => {
   const stripes = await recolour('film noir')
   for (const rgb of stripes) expect(Math.max(...rgb) - Math.min(...rgb)).toBeLessThan(4)
   expect(stripes[2][0]).toBeGreaterThan(stripes[0][0] + 60)
+})
+
+it("darkens the corners for a look's vignette, and leaves black and white with no tint", async () => {
+  const clip = await makeClip(newPath('.mp4'), ['color=c=0xb09070:s=90x50:d=0.2'])
+  const request = { inputs: [await input('sourceVideo', clip)], size: { width: 90, height: 50 } }
+  const { first } = await shoot(makeRecolour, { ...request, prompt: 'film noir' })
+  const [middle, corner] = [pixelAt(first, 0.5, 0.5), pixelAt(first, 0.99, 0.99)]
+  expect(corner[0]).toBeLessThan(0.65 * middle[0])
+  for (const rgb of [middle, corner]) expect(new Set(rgb).size).toBe(1)
 })

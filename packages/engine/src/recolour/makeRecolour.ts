@@ -1,47 +1,85 @@
-import { randomUUID } from 'node:crypto'
-import { writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import {
   editRecipe,
   readRecolouring,
+  vignetteAt,
   type ClipRequest,
   type Edit,
-  type RenderContext
+  type RenderContext,
+  type Size
 } from '@photovideo/domain'
-import { probeVideo, RGB_TO_VIDEO, transcodeVideo, VIDEO_TO_RGB } from '@photovideo/media'
+import { probeVideo } from '@photovideo/media'
 import { requiredInput } from '../render/inputs'
-import { colourTable } from './colourTable'
+import { inTurn } from '../render/turns'
+import type { Bench } from '../render/workshop'
+import { encodeSteps } from '../rework/encodeSteps'
+import { allocateSpares, plainSteps, repainted, type Steps } from '../rework/steps'
+import { VIDEO_TO_CUBE, colourCube } from './colourCube'
 
-/** Escaped twice: once as a filter's option, then as part of the graph. */
-function filterValue(text: string): string {
-  return text.replace(/[\\':]/g, '\\$&').replace(/[\\'[\],;]/g, '\\$&')
+/** An entry for every colour, spaced as in `assembly/recolour.ts`. */
+const MEMO_BYTES = 4 * 256 * 261 * 272
+const DEEPEST_VIGNETTE = 0.8
+const [BLACK, WHITE] = [16, 235]
+
+/** For each chroma sample, in 256ths. */
+function vignetteShares(size: Size, amount: number): Uint8Array {
+  const [width, height] = [size.width / 2, size.height / 2]
+  const depth = 256 * Math.min(DEEPEST_VIGNETTE, Math.abs(amount))
+  const shares = new Uint8Array(width * height)
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      shares[at++] = depth * vignetteAt((x + 0.5) / width - 0.5, (y + 0.5) / height - 0.5) + 0.5
+    }
+  }
+  return shares
 }
 
-function finishingFilters(scene: Edit[]): string[] {
+async function* recoloured(
+  bench: Bench,
+  steps: Steps,
+  size: Size,
+  cube: Float32Array,
+  scene: Edit[]
+): Steps {
+  const memo = bench.allocate(MEMO_BYTES)
+  const clearing = bench.ask('clear', () => [memo, MEMO_BYTES])
   const vignette = scene.reduce(
     (sum, { name, amount }) => sum + editRecipe(name).vignette * amount,
     0
   )
-  // The filter dims a corner to the fourth power of this angle's cosine.
-  const angle = Math.acos((1 - Math.min(0.8, Math.abs(vignette))) ** 0.25)
-  const mode = vignette > 0 ? 'forward' : 'backward'
-  return [
-    ...(scene.some(({ name }) => name === 'sharpen') ? ['unsharp'] : []),
-    ...(vignette === 0 ? [] : [`vignette=angle=${angle.toFixed(4)}:mode=${mode}:dither=0`])
-  ]
+  const colours = [
+    bench.store(cube),
+    bench.store(VIDEO_TO_CUBE),
+    memo,
+    vignette ? bench.store(vignetteShares(size, vignette)) : 0,
+    vignette > 0 ? BLACK : WHITE
+  ] as const
+  const { width, height } = size
+  const spares = allocateSpares(bench, 12 * (width + 16))
+  await clearing
+  yield* repainted(bench, steps, size, (from, to) =>
+    bench.ask('recolourFrame', (painter) => [from, to, width, height, ...colours, spares[painter]!])
+  )
 }
 
-export async function makeRecolour(request: ClipRequest, context: RenderContext): Promise<void> {
+export async function makeRecolour(
+  request: ClipRequest,
+  { signal, onProgress }: RenderContext
+): Promise<void> {
   const { path } = requiredInput(request, 'sourceVideo')
+  const { outputPath, size, fps, frames } = request
   const recolouring = readRecolouring(request.prompt)
-  const table = join(context.scratchFolder, `${randomUUID()}.cube`)
-  await writeFile(table, colourTable(recolouring))
-  const filters = [VIDEO_TO_RGB, `lut3d=file=${filterValue(table)}`, RGB_TO_VIDEO]
-  await transcodeVideo(path, {
-    ...request,
-    probe: await probeVideo(path, context.signal),
-    filter: [...filters, ...finishingFilters(recolouring.scene)].join(','),
-    signal: context.signal,
-    onProgress: (seconds) => context.onProgress((seconds * request.fps) / request.frames)
-  })
+  const encoding = {
+    ...{ outputPath, size, fps, signal },
+    filter: recolouring.scene.some(({ name }) => name === 'sharpen') ? 'unsharp' : undefined,
+    onFrame: (count: number) => onProgress(count / frames)
+  }
+  // The cube is worked out while the source is probed.
+  const probing = probeVideo(path, signal)
+  const cube = colourCube(recolouring)
+  const decoding = { size, fps, frames, signal, probe: await probing }
+  await inTurn(size, signal, () =>
+    encodeSteps(encoding, (bench) =>
+      recoloured(bench, plainSteps(bench, path, decoding), size, cube, recolouring.scene)
+    )
+  )
 }

@@ -73,6 +73,46 @@ export interface Kernels {
     plane: number,
     ...row: readonly [ofY: number, ofU: number, ofV: number, middle: number]
   ): void
+  paintBetween(
+    before: Address,
+    after: Address,
+    target: Address,
+    width: number,
+    height: number,
+    field: Address,
+    ...rest: [...GridArgs, cell: number, shrink: number, progress: number, spare: Address]
+  ): void
+  halvePlane(from: Address, width: number, height: number, to: Address): void
+  mismatch(
+    before: Address,
+    after: Address,
+    width: number,
+    height: number,
+    ...window: [left: number, top: number, dx: number, dy: number]
+  ): number
+  drawMesh(
+    canvas: Address,
+    colours: Address,
+    opacity: Address,
+    width: number,
+    height: number,
+    ...net: [rest: Address, placed: Address, triangles: Address, count: number]
+  ): void
+  recolourFrame(
+    from: Address,
+    to: Address,
+    width: number,
+    height: number,
+    ...colours: [
+      cube: Address,
+      toRgb: Address,
+      memo: Address,
+      shade: Address,
+      corner: number,
+      spare: Address
+    ]
+  ): void
+  sharpenFrame(from: Address, to: Address, width: number, height: number, amount: number): void
 }
 
 /** The kernels and the memory that they work in, as one thread sees them. */

@@ -1,9 +1,12 @@
 // Imports only what it runs, and so neither `domain` nor `media`: a cold start waits for this thread.
 import type { Size } from '@photovideo/domain'
 import type { Plane } from '../planes/pixels'
+import { drawPuppet } from '../puppet/drawPuppet'
 import { answerCalls } from '../threads/answerCalls'
+import { findMotion } from '../upscale/findMotion'
+import { frameBetween } from '../upscale/frameBetween'
 import { fillPlate } from './fillPlate'
-import type { Easel, Kernels } from './kernels'
+import type { Address, Easel, Kernels } from './kernels'
 import { paintFrame } from './paintFrame'
 import { shapeRelief } from './shapeRelief'
 
@@ -20,6 +23,15 @@ function withEasel<Order, Result>(work: (easel: Easel, order: Order) => Result) 
   }
 }
 
+/** A call that is one kernel and nothing more. */
+function kernel<Name extends keyof Kernels>(
+  name: Name
+): (heapBytes: number, args: Parameters<Kernels[Name]>) => void {
+  return withEasel(({ kernels }, args: Parameters<Kernels[Name]>) => {
+    Reflect.apply(kernels[name], undefined, args)
+  })
+}
+
 const calls = {
   attach(module: WebAssembly.Module, memory: WebAssembly.Memory): void {
     const { exports } = new WebAssembly.Instance(module, { env: { memory } })
@@ -29,7 +41,15 @@ const calls = {
     shapeRelief(depth, size)
   ),
   fillPlate: withEasel(fillPlate),
-  paintFrame: withEasel(paintFrame)
+  paintFrame: withEasel(paintFrame),
+  clear: withEasel(({ buffer }, [start, length]: [Address, number]) => {
+    new Uint8Array(buffer, start, length).fill(0)
+  }),
+  drawPuppet: withEasel(drawPuppet),
+  findMotion: withEasel(findMotion),
+  frameBetween: withEasel(frameBetween),
+  recolourFrame: kernel('recolourFrame'),
+  sharpenFrame: kernel('sharpenFrame')
 }
 
 export type PainterCalls = typeof calls
