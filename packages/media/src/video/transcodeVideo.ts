@@ -1,6 +1,7 @@
 import { fileArg, runFfmpeg, type FfmpegOptions } from '../ffmpeg/runFfmpeg'
 import { smoothFrames } from '../interpolate/smoothFrames'
-import { finalVideoArgs } from './finalEncoding'
+import { FINAL_CONTAINER_ARGS, finalVideoArgs } from './finalEncoding'
+import { isFinalAlready } from './isFinalAlready'
 import { encodeFrames } from './openEncoder'
 import type { VideoProbe } from './probeVideo'
 import { normaliseVideoFilter, videoInputArgs, type VideoShape } from './videoInput'
@@ -29,16 +30,23 @@ async function* reportedSmoothFrames(
 
 /** Any accepted video's picture, or a stretch of it, in the final encoding. */
 export async function transcodeVideo(path: string, options: TranscodeOptions): Promise<void> {
-  const { probe, fps, frames, startSec, outputPath, filter = 'null' } = options
+  const { probe, fps, frames, startSec, outputPath, filter } = options
   if (options.interpolate && fps > probe.fps * 1.1) {
     return encodeFrames(reportedSmoothFrames(path, options), options)
   }
+  // Copying an earlier result takes no time, and costs it no quality however often it is extended.
+  const mayCopy =
+    !startSec && !filter && (await isFinalAlready(path, { ...options, trialPath: outputPath }))
+  const encoding = [
+    ...['-vf', `${normaliseVideoFilter(probe, options)},${filter ?? 'null'}`],
+    ...finalVideoArgs({ fps })
+  ]
   await runFfmpeg(
     [
       ...(startSec ? ['-ss', startSec.toFixed(6)] : []),
       ...[...videoInputArgs(path), '-map', '0:V:0', '-frames:v', String(frames)],
-      ...['-vf', `${normaliseVideoFilter(probe, options)},${filter}`],
-      ...[...finalVideoArgs({ fps }), fileArg(outputPath)]
+      ...(mayCopy ? ['-c:v', 'copy', ...FINAL_CONTAINER_ARGS] : encoding),
+      fileArg(outputPath)
     ],
     options
   )
