@@ -28,13 +28,24 @@ async function measureMotion(path: string, seconds: number, signal: AbortSignal)
   return clamp01(change / area / Math.max(1, frames - 1) / BUSIEST_CHANGE)
 }
 
+let latest: { path: string; motion: Promise<number> } | undefined
+
+/** A job's variations come one after another, and share one decoding. A stored input never changes. */
+function motionOf(path: string, seconds: number, signal: AbortSignal): Promise<number> {
+  if (latest?.path !== path) {
+    latest = { path, motion: measureMotion(path, seconds, signal) }
+    latest.motion.catch(() => (latest = undefined))
+  }
+  return latest.motion
+}
+
 export async function makeMusicBed(request: ClipRequest, context: RenderContext): Promise<void> {
   const { prompt, seed, variation, outputPath } = request
   const { signal } = context
   const seconds = request.frames / request.fps
   const asked = readMood(prompt)
   const { path } = requiredInput(request, 'sourceVideo')
-  const motion = asked ? 0.5 : await measureMotion(path, seconds, signal)
+  const motion = asked ? 0.5 : await motionOf(path, seconds, signal)
   context.onProgress(0.4)
   const mood = asked ?? MOODS_BY_MOTION[Math.round(motion * (MOODS_BY_MOTION.length - 1))]!
   const tempo = PACE_TEMPO[readDirection(prompt).pace] * (0.9 + 0.2 * motion)
