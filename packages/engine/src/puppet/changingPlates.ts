@@ -8,13 +8,13 @@ import type { Bench } from '../render/workshop'
 
 const WHOLE = { left: 0, top: 0, right: 1, bottom: 1 }
 
-/** A bench that notes what is allocated through it. */
-function noting(bench: Bench, held: Set<Address>): Bench {
+/** A bench that notes what is allocated through it. It does not copy `drawing`, a view of the heap. */
+function noting(bench: Bench, held: Set<Address>, drawing: Uint8Array): Bench {
   const note = (address: Address): Address => (held.add(address), address)
   return {
     ...bench,
     allocate: (bytes) => note(bench.allocate(bytes)),
-    store: (values) => note(bench.store(values)),
+    store: (values) => (values === drawing ? drawing.byteOffset : note(bench.store(values))),
     free: (address) => void (held.delete(address) && bench.free(address))
   }
 }
@@ -45,10 +45,10 @@ export function changingPlates(
     take: { views, plates, relief: null },
     async beforeFrame(frame) {
       const { canvas, held } = slots[frame % slots.length]!
-      const own = noting(bench, held)
+      const rgb = bench.bytesAt(canvas, 3 * width * height)
+      const own = noting(bench, held, rgb)
       held.forEach(own.free)
       await draw(frame, canvas)
-      const rgb = bench.bytesAt(canvas, 3 * width * height)
       plates[frame] = await storePlate(own, shape, { rgb })
     }
   }
