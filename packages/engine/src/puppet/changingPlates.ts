@@ -1,4 +1,5 @@
 import type { CameraView, Size } from '@photovideo/domain'
+import pLimit from 'p-limit'
 import type { Script } from '../render/film'
 import { framesAhead } from '../render/streamFrames'
 import type { Address } from '../render/kernels'
@@ -37,19 +38,18 @@ export function changingPlates(
     halved: true
   }
   const plates: Plate[] = []
-  const slots = Array.from({ length: framesAhead(bench) }, () => ({
-    canvas: bench.allocate(3 * width * height),
-    held: new Set<Address>()
-  }))
-  return {
-    take: { views, plates, relief: null },
-    async beforeFrame(frame) {
-      const { canvas, held } = slots[frame % slots.length]!
-      const rgb = bench.bytesAt(canvas, 3 * width * height)
-      const own = noting(bench, held, rgb)
-      held.forEach(own.free)
-      await draw(frame, canvas)
-      plates[frame] = await storePlate(own, shape, { rgb })
-    }
+  const slots = Array.from({ length: framesAhead(bench) }, () => new Set<Address>())
+  // A drawing is needed only until its plate is filled, and at 4K is tens of megabytes.
+  const inTurn = pLimit(bench.painters)
+  async function fill(frame: number): Promise<void> {
+    const held = slots[frame % slots.length]!
+    const canvas = bench.allocate(3 * width * height)
+    const rgb = bench.bytesAt(canvas, 3 * width * height)
+    const own = noting(bench, held, rgb)
+    held.forEach(own.free)
+    await draw(frame, canvas)
+    plates[frame] = await storePlate(own, shape, { rgb })
+    bench.free(canvas)
   }
+  return { take: { views, plates, relief: null }, beforeFrame: (frame) => inTurn(fill, frame) }
 }
