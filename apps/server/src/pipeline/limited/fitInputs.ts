@@ -91,10 +91,12 @@ export async function cutStretch(
   const source = sourceVideoOf(work)
   const canvas = canvasFor(work, probe, stretch.canvas)
   const path = scratchPath(work, '.mp4')
-  await transcodeVideo(source.path, {
+  // The engine is loaded only by a process that needs it.
+  const convert =
+    work.mode === 'upscale' ? (await import('@photovideo/engine')).smoothVideo : transcodeVideo
+  await convert(source.path, {
     ...{ probe, fps, frames, size: canvas.window, outputPath: path, signal },
     startSec: Math.max(0, Math.min(firstFrame / fps, probe.lastFrameSec) - 0.002),
-    interpolate: work.mode === 'upscale',
     filter: padFilter(canvas)
   })
   return { ...source, ...canvas.size, path, durationSec: frames / fps }
