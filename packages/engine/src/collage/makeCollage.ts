@@ -1,4 +1,11 @@
-import type { ClipRequest, RenderContext, Size, Tag } from '@photovideo/domain'
+import {
+  smallestPathOf,
+  type ClipRequest,
+  type RenderContext,
+  type Size,
+  type SourceFile,
+  type Tag
+} from '@photovideo/domain'
 import { renderScene } from '../render/renderScene'
 import type { Scene } from '../render/scene'
 import { progressPart } from '../threads/progressPart'
@@ -13,15 +20,15 @@ const OVERSIZE = 1.2
 /** More panels than this are each too small for their own depth to show. */
 const MOST_PANELS_WITH_DEPTH = 4
 
-function pathsTagged({ inputs }: ClipRequest, wanted: Tag): string[] {
-  return inputs.filter(({ tag }) => (tag ?? 'subject') === wanted).map(({ path }) => path)
+function filesTagged({ inputs }: ClipRequest, wanted: Tag): SourceFile[] {
+  return inputs.filter(({ tag }) => (tag ?? 'subject') === wanted)
 }
 
 /** From back to front. Each is made when its turn comes, so that few are in memory at once. */
 function piecesOf(request: ClipRequest, canvas: Size): (() => Promise<Piece>)[] {
-  const subjects = pathsTagged(request, 'subject')
-  const tagged = pathsTagged(request, 'background')
-  const backgrounds = tagged.length + subjects.length > 0 ? tagged : pathsTagged(request, 'style')
+  const subjects = filesTagged(request, 'subject')
+  const tagged = filesTagged(request, 'background')
+  const backgrounds = tagged.length + subjects.length > 0 ? tagged : filesTagged(request, 'style')
   const options = {
     withDepth: backgrounds.length <= MOST_PANELS_WITH_DEPTH,
     behindSubjects: subjects.length > 0
@@ -61,7 +68,7 @@ function composeCollage(
       await worker.call('paste', await piece)
       onProgress(index / pieces.length)
     }
-    return worker.call('finish', pathsTagged(request, 'style'))
+    return worker.call('finish', filesTagged(request, 'style').map(smallestPathOf))
   })
 }
 

@@ -1,4 +1,4 @@
-import type { Region, Size } from '@photovideo/domain'
+import { smallestPathOf, type Region, type Size, type SourceFile } from '@photovideo/domain'
 import { openPicture } from '@photovideo/media'
 import { lookAt } from '../cutout/sight'
 import { surveyDepth } from '../depth/estimateDepth'
@@ -56,7 +56,7 @@ export interface PanelOptions {
 
 /** A panel fades in over the ones to its left and above it. */
 export async function backgroundPiece(
-  path: string,
+  file: SourceFile,
   panel: Region,
   canvas: Size,
   options: PanelOptions
@@ -67,8 +67,8 @@ export async function backgroundPiece(
   const width = Math.min(canvas.width, box.left + box.width + half) - left
   const height = Math.min(canvas.height, box.top + box.height + half) - top
   const [pixels, survey] = await Promise.all([
-    openPicture(path).then((picture) => readPixels(picture.resize(width, height))),
-    options.withDepth ? surveyDepth(path) : undefined
+    openPicture(file.path).then((picture) => readPixels(picture.resize(width, height))),
+    options.withDepth ? surveyDepth(smallestPathOf(file)) : undefined
   ])
   const relief = survey && (await readPlane(toSharp(survey.outlined).resize(width, height)))
   return {
@@ -85,18 +85,21 @@ export async function backgroundPiece(
 }
 
 /** With no background given, the first subject's own surroundings serve. */
-export async function surroundingsPiece(path: string, canvas: Size): Promise<Piece> {
-  const piece = await backgroundPiece(path, WHOLE, canvas, {
+export async function surroundingsPiece(file: SourceFile, canvas: Size): Promise<Piece> {
+  const piece = await backgroundPiece(file, WHOLE, canvas, {
     withDepth: false,
     behindSubjects: true
   })
-  const { subject } = await lookAt(path)
+  const { subject } = await lookAt(smallestPathOf(file))
   return { ...piece, emptied: subject && (await readPlane(toSharp(subject).resize(canvas))) }
 }
 
 /** A picture with no subject to cut out is set in whole. */
-export async function subjectPiece(path: string, spot: Spot, canvas: Size): Promise<Piece> {
-  const [{ subject, depth }, picture] = await Promise.all([lookAt(path), openPicture(path)])
+export async function subjectPiece(file: SourceFile, spot: Spot, canvas: Size): Promise<Piece> {
+  const [{ subject, depth }, picture] = await Promise.all([
+    lookAt(smallestPathOf(file)),
+    openPicture(file.path)
+  ])
   const covered =
     subject && findBlobs(subject, (at) => subject.data[at]! > 127).flatMap((blob) => [...blob])
   const bounds = covered ? boundsOf(Int32Array.from(covered), subject) : WHOLE

@@ -2,6 +2,7 @@ import {
   DEFAULT_MOVE,
   ease,
   readDirection,
+  smallestPathOf,
   widestView,
   type CameraView,
   type ClipRequest,
@@ -38,13 +39,13 @@ async function makePassage(
 
   // One camera move carries both pictures, and each is at rest, just as it was given, at its own end.
   const load = async (role: Role, restsAt: number): Promise<[LoadedScene, CameraView[]]> => {
-    const { path } = requiredInput(request, role)
-    const photo = await openPhoto(path)
+    const input = requiredInput(request, role)
+    const photo = await openPhoto(input.path)
     const rest = widestView(photo.size, request.size)
     const views = times.map((time) => viewAfter(rest, scaleStride(stride, ease(time) - restsAt)))
     const [pixels, depth] = await Promise.all([
       photo.decode(widthNeeded(views, request.size)),
-      parallax ? estimateDepth(path) : null
+      parallax ? estimateDepth(smallestPathOf(input)) : null
     ])
     return [{ pixels, depth }, views]
   }

@@ -11,12 +11,27 @@ interface Side {
 const SOFTNESS = 0.45
 const WIDEST_FEATHER = 0.2
 
-/** For each node along an axis: 1 well inside the picture, fading to 0 at an edge that is in view. */
-function cover({ far, near }: Layer, axis: typeof ACROSS, grid: Grid): Float32Array {
+/** How wide a picture fades at its start and its end along an axis; 0 or less where it has not run out. */
+function feathers({ far, near }: Layer, axis: typeof ACROSS): [number, number] {
   const feather = (overshoot: number): number =>
     Math.min(WIDEST_FEATHER, 4 * (overshoot - MIRRORED))
-  const before = feather(-Math.min(far[axis.from], near[axis.from]))
-  const after = feather(Math.max(far[axis.to], near[axis.to]) - 1)
+  return [
+    feather(-Math.min(far[axis.from], near[axis.from])),
+    feather(Math.max(far[axis.to], near[axis.to]) - 1)
+  ]
+}
+
+/** The one picture that shows, before the handover or after it, unless that one has run out. */
+export function soleLayer(leaving: Layer, arriving: Layer, progress: number): Layer | null {
+  const layer = progress === 0 ? leaving : progress === 1 ? arriving : null
+  const widths = layer && [ACROSS, DOWN].flatMap((axis) => feathers(layer, axis))
+  return widths?.every((width) => width <= 0) ? layer : null
+}
+
+/** For each node along an axis: 1 well inside the picture, fading to 0 at an edge that is in view. */
+function cover(layer: Layer, axis: typeof ACROSS, grid: Grid): Float32Array {
+  const { far, near } = layer
+  const [before, after] = feathers(layer, axis)
   const [farStart, farStep] = lineOfNodes(far, axis, grid)
   const [nearStart, nearStep] = lineOfNodes(near, axis, grid)
   return Float32Array.from({ length: axis === ACROSS ? grid.columns : grid.rows }, (_, node) => {

@@ -3,6 +3,7 @@ import {
   WHOLE_PHOTO,
   cameraPath,
   readDirection,
+  smallestPathOf,
   viewAlong,
   type CameraView,
   type ClipRequest,
@@ -70,7 +71,7 @@ async function rehearse(
   const signal = AbortSignal.any([context.signal, over.signal])
   const video = requiredInput(request, 'motionVideo')
   const [character, skeletons] = await Promise.all([
-    cutOutCharacter(requiredInput(request, 'character').path, decoding, signal),
+    cutOutCharacter(smallestPathOf(requiredInput(request, 'character')), decoding, signal),
     trackVideo(video, request.frames / request.fps, { ...context, signal })
   ]).finally(() => over.abort())
   if (skeletons.filter(Boolean).length < LEAST_SIGHTINGS) throw nobodyIn('motion video')

@@ -1,6 +1,6 @@
 import { fillFog, fogLuma } from '../looks/fog'
 import { drawPrecipitation } from '../looks/precipitation'
-import { fillReveal } from '../passage/reveal'
+import { fillReveal, soleLayer } from '../passage/reveal'
 import type { Address, Easel } from './kernels'
 import { paintLayer } from './paintLayer'
 import { CELL, NO_CHROMA, type Canvas, type FrameOrder } from './recipe'
@@ -42,8 +42,9 @@ export function paintFrame(easel: Easel, order: FrameOrder): void {
   const nodes = (address: Address): Float32Array =>
     new Float32Array(easel.buffer, address, grid.columns * grid.rows)
   const nearness = nodes(scratch.nearness[0]!)
-  paintLayer(easel, order, layer, 0)
-  if (entering) {
+  const alone = entering && soleLayer(layer, entering.layer, entering.progress)
+  paintLayer(easel, order, alone ?? layer, 0)
+  if (entering && !alone) {
     paintLayer(easel, order, entering.layer, 1)
     const leaving = { layer, nearness }
     const arriving = { layer: entering.layer, nearness: nodes(scratch.nearness[1]!) }

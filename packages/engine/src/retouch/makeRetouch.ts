@@ -2,6 +2,7 @@ import {
   UserFacingError,
   editsToMake,
   readEdit,
+  smallestPathOf,
   type ClipRequest,
   type RenderContext
 } from '@photovideo/domain'
@@ -25,10 +26,10 @@ async function separate(path: string): Promise<Separation> {
 
 export async function makeRetouch(request: ClipRequest, context: RenderContext): Promise<void> {
   const { size, variation, outputPath } = request
-  const basePath = requiredInput(request, 'baseImage').path
+  const base = requiredInput(request, 'baseImage')
   const referencePaths = request.inputs
     .filter(({ role }) => role === 'reference')
-    .map(({ path }) => path)
+    .map(smallestPathOf)
   const edits = editsToMake(readEdit(request.prompt), referencePaths.length)
   if (edits.length === 0) {
     throw new UserFacingError(
@@ -39,10 +40,18 @@ export async function makeRetouch(request: ClipRequest, context: RenderContext):
   darkroom ??= connectWorker(new URL('./retouch.worker.ts', import.meta.url))
   context.onProgress(0.1)
   const isPartial = edits.some(({ target }) => target !== 'picture')
-  const separation = isPartial ? await separate(basePath) : null
+  const separation = isPartial ? await separate(smallestPathOf(base)) : null
   context.signal.throwIfAborted()
   context.onProgress(0.5)
-  const order = { basePath, referencePaths, edits, separation, size, variation, outputPath }
+  const order = {
+    basePath: base.path,
+    referencePaths,
+    edits,
+    separation,
+    size,
+    variation,
+    outputPath
+  }
   await darkroom.call('retouch', order)
   context.onProgress(1)
 }
