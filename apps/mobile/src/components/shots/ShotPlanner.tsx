@@ -1,23 +1,19 @@
-import { effectivePrompt, type Model, type ShotDraft, type ShotSetting } from '@photovideo/domain'
-import { useMemo, useRef, useState, type ReactElement } from 'react'
+import type { ShotDraft } from '@photovideo/domain'
+import { memo, useRef, useState, type ReactElement } from 'react'
 import { Dimensions, View, type LayoutChangeEvent } from 'react-native'
 import { Group } from '@/components/ui/Card'
 import { SwitchRow } from '@/components/ui/SwitchRow'
 import { useCanvases } from './canvas/useCanvases'
 import { PlanWorkbench } from './panels/PlanWorkbench'
-import { useSettled } from './state/useSettled'
-import type { LocatedPhoto } from './state/useShotPhoto'
+import type { FilmSetting } from './state/useFilm'
 
 /** Under this height, the switch scrolls away to leave room for both the preview and the strip. */
 const SHORT_SCREEN = 700
 const SWITCH_HEIGHT = 66
 
 interface ShotPlannerProps {
-  order: ShotSetting['order']
-  model: Model
-  photo: LocatedPhoto | null
+  setting: FilmSetting
   draft: ShotDraft
-  /** Both should keep their identity, so that typing a prompt does not draw the plan again. */
   onChange(draft: ShotDraft): void
   onSecondsChange(seconds: number): void
   /** Scrolls the page, to bring the preview into sight when it appears. */
@@ -25,10 +21,8 @@ interface ShotPlannerProps {
 }
 
 /** The Composer's Multi-shot switch and, while that is on, the plan with its preview and strip. */
-export function ShotPlanner({
-  order,
-  model,
-  photo,
+export const ShotPlanner = memo(function ShotPlanner({
+  setting,
   draft,
   scrollTo,
   onChange,
@@ -37,25 +31,6 @@ export function ShotPlanner({
   // Fetched before it is needed, so that the web build's preview also works once offline.
   useCanvases()
   const [switchedOn, setSwitchedOn] = useState(false)
-  const { mode, seconds, resolution, aspect } = order
-  const prompt = useSettled(effectivePrompt(order))
-  const { id, uri = '', width = 0, height = 0 } = photo ?? {}
-  const setting = useMemo(
-    () => ({
-      order: { mode, prompt, seconds, resolution, aspect },
-      model,
-      photo: id ? { id, uri, width, height } : null
-    }),
-    [mode, prompt, seconds, resolution, aspect, model, id, uri, width, height]
-  )
-
-  // Not `memo`: inside one, React 19.2's effect events keep the values of the first render.
-  const workbench = useMemo(
-    () => (
-      <PlanWorkbench {...{ draft, setting, onChange, onSecondsChange }} showsOff={switchedOn} />
-    ),
-    [draft, setting, onChange, onSecondsChange, switchedOn]
-  )
 
   // The page can scroll to the plan only once that has made it long enough.
   const opening = useRef(false)
@@ -80,7 +55,9 @@ export function ShotPlanner({
           }}
         />
       </Group>
-      {draft.on && workbench}
+      {draft.on && (
+        <PlanWorkbench {...{ draft, setting, onChange, onSecondsChange }} showsOff={switchedOn} />
+      )}
     </View>
   )
-}
+})

@@ -1,4 +1,4 @@
-import { Canvas, Circle, Group, Picture, Rect, RoundedRect } from '@shopify/react-native-skia'
+import { Canvas, Circle, Group, Rect, RoundedRect, Skia } from '@shopify/react-native-skia'
 import { memo, useMemo, type ReactElement } from 'react'
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 import { colors, radii } from '@/theme'
@@ -7,7 +7,7 @@ import { RULER_HEIGHT, STRIP_HEIGHT, TILE_HEIGHT, xAt } from '../model/stripLayo
 import type { Footage } from '../state/useShotPhoto'
 import { useTileBox } from '../strip/tileBox'
 import type { StripMotion } from '../strip/useStripGestures'
-import { paintScene, useScene, type Scene } from './scene'
+import { useScene, viewShader, type Scene } from './scene'
 
 const TICKS_BOTTOM = RULER_HEIGHT - 5
 const CLOSEST_TICKS = 8
@@ -38,24 +38,20 @@ function Tile({ film, scene, selected, motion, index, scale }: TileProps): React
     rx: CORNER,
     ry: CORNER
   }))
-  // Long enough for any length that the shot can be dragged to.
+  // A paint, as a clip would need another shader for each position, compiled in mid-drag.
   const frames = useMemo(() => {
     const shot = film.shots[index]!
     const frame = { width: TILE_HEIGHT * film.aspect, height: TILE_HEIGHT }
     // A shot that continues starts on its neighbour's framing, and only ends on its own.
     const view = viewUniforms(shot, shot.join === 'continue' ? 1 : 0.5, 1, frame)
-    return (
-      scene &&
-      paintScene(scene, [{ ...view, motion: [0, 0, 0] }], {
-        ...frame,
-        width: filmSeconds(film) * scale
-      })
-    )
-  }, [film, index, scene, scale])
+    const paint = Skia.Paint()
+    paint.setColor(Skia.Color(colors.raised))
+    if (scene) paint.setShader(viewShader(scene, { ...view, motion: [0, 0, 0] }))
+    return paint
+  }, [film, index, scene])
   return (
     <Group transform={transform} zIndex={zIndex}>
-      <RoundedRect rect={shape} color={colors.raised} />
-      <Group clip={shape}>{frames && <Picture picture={frames} />}</Group>
+      <RoundedRect rect={shape} paint={frames} />
       {selected ? (
         <RoundedRect rect={shape} style="stroke" strokeWidth={3} color={colors.accent} />
       ) : (

@@ -59,6 +59,11 @@ export function useScene({ picture, depth }: Footage, parallax: boolean): Scene 
   return useMemo(() => makeScene({ picture, depth: used }), [picture, used])
 }
 
+export function viewShader({ effect, sources }: Scene, view: SceneUniforms): SkShader {
+  'worklet'
+  return effect.makeShaderWithChildren(processUniforms(effect, view), sources)
+}
+
 /** The sum of these views of the scene, over black. */
 export function paintScene(scene: Scene | null, views: SceneUniforms[], size: Size): SkPicture {
   'worklet'
@@ -69,8 +74,7 @@ export function paintScene(scene: Scene | null, views: SceneUniforms[], size: Si
     paint.setBlendMode(BlendMode.Plus)
     for (const view of views) {
       if (!scene || view.weight === 0) continue
-      const uniforms = processUniforms(scene.effect, view)
-      paint.setShader(scene.effect.makeShaderWithChildren(uniforms, scene.sources))
+      paint.setShader(viewShader(scene, view))
       canvas.drawRect(bounds, paint)
     }
     paint.dispose()

@@ -1,6 +1,7 @@
 import { PIVOT_NEARNESS } from '@photovideo/domain'
 
-const DEPTH_STEPS = 14
+/** A step of an orbit is then 2 points of the preview, about what near things are grown by. */
+const DEPTH_STEPS = 8
 const PIVOT = PIVOT_NEARNESS.toFixed(3)
 
 /** The projection of `CameraView`, searched from near to far as the renderer searches it. */
@@ -40,7 +41,8 @@ half4 main(float2 point) {
   float2 uv = fract(point / frame) - 0.5;
   float4 seen = photo.eval(project(uv, firstSurface(uv)));
   float3 onWhite = seen.rgb + 1.0 - seen.a;
-  float corner = pow(2.0 * dot(uv, uv), 1.5) * abs(vignette);
+  float outward = 2.0 * dot(uv, uv);
+  float corner = outward * sqrt(outward) * abs(vignette);
   float4 shaded = float4(mix(onWhite, float3(vignette < 0.0 ? 1.0 : 0.0), corner), 1.0);
   float3 graded = saturate(float3(dot(red, shaded), dot(green, shaded), dot(blue, shaded)));
   return half4(half3(graded), 1.0) * weight;
