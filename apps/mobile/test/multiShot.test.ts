@@ -1,5 +1,5 @@
 // A .ts file, so that it runs once: no Multi-shot code differs between iOS and Android.
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native/pure'
 import { launchPhone } from './launchPhone'
 import { accountOf } from './support/device'
 import { suiteFixtures } from './support/media'
