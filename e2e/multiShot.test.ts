@@ -153,6 +153,12 @@ test('offline, the preview plays, and a framing set by hand survives a restart',
   await tile(page, 2).click()
   const plain = await previewed(page)
   expect(distance(wide, plain)).toBeGreaterThan(10)
+  for (const number of [1, 2, 3]) {
+    const filmstrip = await small(await tile(page, number).screenshot())
+    expect(distance(filmstrip, Buffer.alloc(filmstrip.length)), `tile ${number}`).toBeGreaterThan(
+      65
+    )
+  }
 
   await app.tap('Edit shot')
   await app.tap('Zoom out')

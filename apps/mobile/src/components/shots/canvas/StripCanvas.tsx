@@ -1,4 +1,13 @@
-import { Canvas, Circle, Group, Rect, RoundedRect, Skia } from '@shopify/react-native-skia'
+import {
+  Canvas,
+  Circle,
+  Group,
+  Picture,
+  Rect,
+  RoundedRect,
+  Skia,
+  createPicture
+} from '@shopify/react-native-skia'
 import { memo, useMemo, type ReactElement } from 'react'
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated'
 import { colors, radii } from '@/theme'
@@ -38,7 +47,6 @@ function Tile({ film, scene, selected, motion, index, scale }: TileProps): React
     rx: CORNER,
     ry: CORNER
   }))
-  // A paint, as a clip would need another shader for each position, compiled in mid-drag.
   const frames = useMemo(() => {
     const shot = film.shots[index]!
     const frame = { width: TILE_HEIGHT * film.aspect, height: TILE_HEIGHT }
@@ -49,9 +57,14 @@ function Tile({ film, scene, selected, motion, index, scale }: TileProps): React
     if (scene) paint.setShader(viewShader(scene, { ...view, motion: [0, 0, 0] }))
     return paint
   }, [film, index, scene])
+  // Not a clip, which needs another shader for each kind of position, compiled in mid-drag.
+  const picture = useDerivedValue(() => {
+    const outline = shape.get()
+    return createPicture((canvas) => canvas.drawRRect(outline, frames), outline.rect)
+  })
   return (
     <Group transform={transform} zIndex={zIndex}>
-      <RoundedRect rect={shape} paint={frames} />
+      <Picture picture={picture} />
       {selected ? (
         <RoundedRect rect={shape} style="stroke" strokeWidth={3} color={colors.accent} />
       ) : (
