@@ -7,12 +7,10 @@ import { CreditChip } from '@/components/ui/CreditChip'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { OfflineBanner } from '@/components/ui/OfflineBanner'
 import { Page } from '@/components/ui/Page'
-import { Spinner } from '@/components/ui/Spinner'
 import { POLL_MS, useFeedPolling } from '@/hooks/useFeedPolling'
-import { useFeedStatus, useJobs } from '@/hooks/useJobs'
-import { useOnline } from '@/hooks/useOnline'
-import { refreshFeed } from '@/services/feed'
+import { useHasJobs, useJobs } from '@/hooks/useJobs'
 import { layout } from '@/theme'
+import { EmptyFeed } from './EmptyFeed'
 import { JobCard } from './JobCard'
 
 const LIST_PADDING = { paddingHorizontal: layout.pagePadding, paddingTop: 10, paddingBottom: 12 }
@@ -24,29 +22,15 @@ const jobKey = (job: Job): string => job.id
 const cardType = (job: Job): string => (isUnfinished(job.status) ? 'unfinished' : job.status)
 
 function NoJobs(): ReactElement {
-  const status = useFeedStatus()
-  const online = useOnline()
-  if (online && status === 'loading') {
-    return (
-      <View className="py-12">
-        <Spinner color="accent" />
-      </View>
-    )
-  }
-  return online && status === 'failed' ? (
-    <EmptyState
-      icon="circle-alert"
-      title="Activity didn't load"
-      message="The server is having trouble. Your jobs and credits are safe."
-      action={{ title: 'Try again', onPress: () => void refreshFeed() }}
-    />
-  ) : (
-    <EmptyState
-      icon="activity"
-      title="No jobs yet"
-      message="What you generate shows here with its progress. If it fails, your credits come back."
-      action={{ title: 'Create a video', onPress: () => router.navigate('/') }}
-    />
+  return (
+    <EmptyFeed screen="Activity">
+      <EmptyState
+        icon="activity"
+        title="No jobs yet"
+        message="What you generate shows here with its progress. If it fails, your credits come back."
+        action={{ title: 'Create a video', onPress: () => router.navigate('/') }}
+      />
+    </EmptyFeed>
   )
 }
 
@@ -69,7 +53,6 @@ function JobList(): ReactElement {
       renderItem={renderJob}
       keyExtractor={jobKey}
       getItemType={cardType}
-      ListEmptyComponent={NoJobs}
       maintainVisibleContentPosition={FOLLOW_NEW_JOBS}
       contentContainerStyle={LIST_PADDING}
     />
@@ -78,13 +61,20 @@ function JobList(): ReactElement {
 
 export function ActivityScreen(): ReactElement {
   useFeedPolling(POLL_MS.watching, useIsFocused())
+  const hasJobs = useHasJobs()
   return (
-    <Page title="Activity" right={<CreditChip />} scroll={false}>
-      <OfflineBanner
-        message="This is the last state seen. Uploads carry on when you're back."
-        className="mx-5 mb-1"
-      />
-      <JobList />
+    <Page title="Activity" right={<CreditChip />} scroll={!hasJobs}>
+      {hasJobs ? (
+        <>
+          <OfflineBanner
+            message="This is the last state seen. Uploads carry on when you're back."
+            className="mx-5 mb-1"
+          />
+          <JobList />
+        </>
+      ) : (
+        <NoJobs />
+      )}
     </Page>
   )
 }

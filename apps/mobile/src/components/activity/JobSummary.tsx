@@ -42,10 +42,16 @@ function Elapsed({ job: { createdAt, finishedAt } }: { job: Job }): ReactElement
   )
 }
 
-export function JobSummary({ job, trailing }: { job: Job; trailing?: ReactNode }): ReactElement {
+interface JobSummaryProps {
+  job: Job
+  localUri?: string
+  trailing?: ReactNode
+}
+
+export function JobSummary({ job, localUri, trailing }: JobSummaryProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
-      <JobThumbnail job={job} className="h-16 w-16 rounded-md" />
+      <JobThumbnail job={job} localUri={localUri} className="h-16 w-16 rounded-md" />
       <View className="flex-1 gap-0.5">
         <Text variant="label" numberOfLines={1}>
           {titleOf(job)}

@@ -12,12 +12,19 @@ const RENEW_EVERY_MS = 60_000
 
 interface JobThumbnailProps {
   job: Job
+  /** Shown while the server has no thumbnail. */
+  localUri?: string
   blurRadius?: number
   className?: string
 }
 
 /** The job's picture over its mode's icon, which shows while there is none. */
-export function JobThumbnail({ job, blurRadius, className }: JobThumbnailProps): ReactElement {
+export function JobThumbnail({
+  job,
+  localUri,
+  blurRadius,
+  className
+}: JobThumbnailProps): ReactElement {
   const lastRenewal = useRef({ jobId: '', at: 0 })
 
   function renewLink(): void {
@@ -33,6 +40,14 @@ export function JobThumbnail({ job, blurRadius, className }: JobThumbnailProps):
       className={cn('items-center justify-center overflow-hidden bg-raised', className)}
     >
       <Icon name={MODE_ICONS[job.mode]} color="muted" />
+      {!job.thumbnailUrl && !!localUri && (
+        <Image
+          accessibilityLabel=""
+          source={localUri}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {!!job.thumbnailUrl && (
         <Image
           accessibilityLabel=""

@@ -12,6 +12,7 @@ import { confirmDeleteJob } from '@/services/deleting'
 import { uploadProgress } from '@/services/uploads'
 import { JobSummary } from './JobSummary'
 import { JobThumbnail } from './JobThumbnail'
+import { useUploadingPhoto } from './useUploadingPhoto'
 
 function uploadedShare({ inputs }: Job): number {
   const total = inputs.reduce((sum, input) => sum + input.bytes, 0)
@@ -20,6 +21,7 @@ function uploadedShare({ inputs }: Job): number {
 
 export function UnfinishedCard({ job }: { job: Job }): ReactElement {
   const online = useOnline()
+  const localUri = useUploadingPhoto(job)
   const isUploading = job.status === 'uploading'
   const percent = useStore(uploadProgress, (shares) =>
     isUploading ? Math.floor(100 * (shares[job.id] ?? uploadedShare(job))) : job.progress
@@ -43,6 +45,7 @@ export function UnfinishedCard({ job }: { job: Job }): ReactElement {
       )}
       <JobSummary
         job={job}
+        localUri={localUri}
         trailing={
           <IconButton
             icon="x"

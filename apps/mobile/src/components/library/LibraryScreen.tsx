@@ -3,17 +3,15 @@ import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
+import { EmptyFeed } from '@/components/activity/EmptyFeed'
 import { Chip, ChipRow } from '@/components/ui/Chip'
 import { CreditChip } from '@/components/ui/CreditChip'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { OfflineBanner } from '@/components/ui/OfflineBanner'
 import { Page } from '@/components/ui/Page'
-import { Spinner } from '@/components/ui/Spinner'
-import { useFeedStatus, useJobs } from '@/hooks/useJobs'
-import { useOnline } from '@/hooks/useOnline'
+import { useJobs } from '@/hooks/useJobs'
 import { useVisitTime } from '@/hooks/useVisitTime'
 import { libraryItems, type LibraryFilter } from '@/lib/library'
-import { refreshFeed } from '@/services/feed'
 import { LibraryCard } from './LibraryCard'
 import { LibraryMenu } from './LibraryMenu'
 
@@ -31,35 +29,15 @@ function jobKey(job: Job): string {
 }
 
 function EmptyLibrary(): ReactElement {
-  const status = useFeedStatus()
-  const online = useOnline()
-  if (online && status === 'loading') {
-    return (
-      <View className="grow justify-center">
-        <Spinner label="Loading your library" />
-      </View>
-    )
-  }
-  if (online && status === 'failed') {
-    return (
-      <EmptyState
-        icon="circle-alert"
-        title="Your library couldn't be loaded"
-        message="The server did not answer properly."
-        action={{ title: 'Try again', onPress: refreshFeed }}
-      />
-    )
-  }
   return (
-    <>
-      <OfflineBanner />
+    <EmptyFeed screen="Library">
       <EmptyState
         icon="layout-grid"
         title="Nothing yet — create your first video"
         message="Everything you make collects here."
         action={{ title: 'Go to Home', onPress: () => router.navigate('/') }}
       />
-    </>
+    </EmptyFeed>
   )
 }
 
