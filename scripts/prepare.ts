@@ -7,6 +7,6 @@ import { runStep } from './setup/commands'
 await runStep(['husky'])
 // An install made by `run.js` is followed by a task that builds what it needs.
 if (!process.env.PHOTOVIDEO_INSTALLING) {
-  await Promise.all([buildServer(), buildWeb()])
+  await Promise.all([buildServer(), buildWeb({ minify: true })])
   await carryOnnxRuntime()
 }

@@ -17,7 +17,7 @@ interface Check {
 
 const LOGS = join(ROOT, '.cache/logs')
 /** More than the cores, since tests also wait on timers and on each other's processes. */
-const LANES = availableParallelism() + 2
+const LANES = availableParallelism() + 3
 
 function vitestShard(part: number): Check {
   const command = ['vitest', 'run', '--maxWorkers=1', `--shard=${part}/2`]
@@ -56,8 +56,8 @@ async function passes({ name, command, cwd = ROOT, after }: Check): Promise<bool
   return status === 0
 }
 
-await ensurePrograms(['ffmpeg', 'exiftool', 'openssl'])
-if (!process.env.CHROMIUM_PATH) await ensurePrograms(['chromium'])
+const browser = process.env.CHROMIUM_PATH ? [] : (['chromium'] as const)
+await ensurePrograms(['ffmpeg', 'exiftool', 'openssl', ...browser])
 const depth = await ensureDepthWeights({})
 if (!depth.ready) fail(depth.reason)
 await Promise.all([buildServer(), prepareRenderer()])

@@ -50,5 +50,6 @@ module.exports = {
     project('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'], 'resilience'),
     project('android', ['<rootDir>/{src,test}/**/*.test.tsx'], 'composer')
   ],
+  globalSetup: '<rootDir>/test/support/startServerHost.mjs',
   testTimeout: 300_000
 }

@@ -22,11 +22,12 @@ interface Build {
   name: string
   sources: string[]
   product: string
+  force?: boolean
   run(): Promise<void>
 }
 
 /** Builds only when a source or a dependency has changed, so that a second start takes seconds. */
-export async function buildIfStale({ name, sources, product, run }: Build): Promise<void> {
+export async function buildIfStale({ name, sources, product, force, run }: Build): Promise<void> {
   const hash = createHash('sha1')
   for (const file of [...sources, 'package-lock.json']) {
     hash.update(file).update(readFileSync(join(ROOT, file)))
@@ -34,7 +35,7 @@ export async function buildIfStale({ name, sources, product, run }: Build): Prom
   const fingerprint = hash.digest('hex')
   const stamp = join(ROOT, '.cache', `${name}.stamp`)
   const built = existsSync(stamp) && existsSync(join(ROOT, product))
-  if (built && readFileSync(stamp, 'utf8') === fingerprint) return
+  if (!force && built && readFileSync(stamp, 'utf8') === fingerprint) return
   await run()
   mkdirSync(join(ROOT, '.cache'), { recursive: true })
   writeFileSync(stamp, fingerprint)

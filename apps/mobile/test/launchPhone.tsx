@@ -73,7 +73,7 @@ async function openApp() {
     endProcess()
     quit = undefined
   }
-  await eventually(() => control('Animate a photo'))
+  await onScreen(() => control('Animate a photo'))
 }
 
 /** A user leaves an app before quitting it, which is its moment to save. */
@@ -91,10 +91,17 @@ function wipeFiles() {
   }
 }
 
-/** Says what is on screen instead: the library's own error prints the whole tree at each try. */
+/** The library's own error would print the whole tree at each try. */
 function missing(name: Name): never {
-  const texts = screen.queryAllByText(/./).map(({ props }) => [props.children].flat().join(''))
-  throw new Error(`${name} is not on screen: ${texts.join(' | ')}`)
+  throw new Error(`${name} is not on screen.`)
+}
+
+/** When it gives up, it says what is on screen. */
+function onScreen<Value>(attempt: () => Value) {
+  return eventually(attempt).catch((error: Error) => {
+    const texts = screen.queryAllByText(/./).map(({ props }) => [props.children].flat().join(''))
+    throw new Error(`${error.message}\n${texts.join(' | ')}`)
+  })
 }
 
 /** The last match is the one on top, such as a dialog's over the screen's. */
@@ -119,18 +126,18 @@ const device: Device = {
     phone.selection = [...files]
     await device.tap(name)
   },
-  type: (name, text) => eventually(() => fireEvent.changeText(control(name), text)),
-  see: (text) => eventually(() => void (screen.queryAllByText(text)[0] ?? missing(text))),
+  type: (name, text) => onScreen(() => fireEvent.changeText(control(name), text)),
+  see: (text) => onScreen(() => void (screen.queryAllByText(text)[0] ?? missing(text))),
   find: (name, state = 'present') =>
-    eventually(() => {
+    onScreen(() => {
       if (state === 'absent') return expect(screen.queryAllByLabelText(name).length).toBe(0)
       const { disabled, checked } = stateOf(name)
       const holds = { present: true, enabled: !disabled, disabled, checked }[state]
       if (!holds) throw new Error(`${name} is not ${state}.`)
     }),
-  valueOf: (name) => eventually(() => control(name).props.value),
+  valueOf: (name) => onScreen(() => control(name).props.value),
   rangeOf: (name) =>
-    eventually(() => {
+    onScreen(() => {
       const { props } = control(name)
       return { min: props['aria-valuemin'], max: props['aria-valuemax'] }
     }),

@@ -1,5 +1,5 @@
 import type { Install, Job, Output, WalletDetails } from '@photovideo/domain'
-import type { TestServer } from './server'
+import { directFetch, type TestServer } from './server'
 
 export type Name = string | RegExp
 
@@ -51,10 +51,6 @@ export async function eventually<Value>(attempt: () => Value | Promise<Value>): 
     }
   }
 }
-
-// Under jest the global one is the app's, which loses its network with the phone.
-const directFetch: typeof fetch =
-  (globalThis as { nodeWeb?: { fetch: typeof fetch } }).nodeWeb?.fetch ?? fetch
 
 /** What the server holds for a device's install, read past the app. */
 export async function accountOf(device: Device, server: TestServer) {

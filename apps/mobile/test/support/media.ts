@@ -29,9 +29,14 @@ export function suiteFixtures() {
   beforeAll(() => void (folder = mkdtempSync(join(tmpdir(), 'photovideo-fixtures-'))))
   afterAll(() => rmSync(folder, { recursive: true, force: true }))
 
+  const rendered = new Map<string, string>()
+
   function render(name: string, source: string, args: string[]) {
-    const path = join(folder, name)
-    execFileSync('ffmpeg', ['-v', 'error', '-y', '-f', 'lavfi', '-i', source, ...args, path])
+    const key = [name, source, ...args].join()
+    if (rendered.has(key)) return rendered.get(key)!
+    const path = join(mkdtempSync(join(folder, 'file-')), name)
+    execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', source, ...args, path])
+    rendered.set(key, path)
     return path
   }
 

@@ -1,8 +1,6 @@
-import { fork } from 'node:child_process'
-import { once } from 'node:events'
-import { join } from 'node:path'
-
-const ENTRY = join(__dirname, '../../../server/src/testing/serveForTests.ts')
+// Under jest the global one is the app's, which loses its network with the phone.
+export const directFetch: typeof fetch =
+  (globalThis as { nodeWeb?: { fetch: typeof fetch } }).nodeWeb?.fetch ?? fetch
 
 export interface ServerOptions {
   /** `false` gives the real built-in models. */
@@ -15,32 +13,27 @@ export interface ServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>
 
-/** The real server, in a process of its own on loopback. */
-export async function startServer(options: ServerOptions) {
-  const child = fork(ENTRY, [JSON.stringify(options)], { execArgv: ['--import', 'tsx'] })
-  const exited = once(child, 'exit')
-  const nextMessage = () =>
-    Promise.race([
-      once(child, 'message').then(([message]) => message),
-      exited.then(() => Promise.reject(new Error('The test server stopped.')))
-    ])
+async function callHost(call: string, ...args: unknown[]) {
+  const response = await directFetch(`${process.env.TEST_SERVER_HOST}/${call}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(args)
+  })
+  const { result, message } = await response.json()
+  if (!response.ok) throw new Error(message)
+  return result
+}
 
-  async function call(name: string, args: unknown[]) {
-    child.send({ call: name, args })
-    const { error } = await nextMessage()
-    if (error) throw new Error(error)
-  }
-
+/** The real server on loopback, with a database of its own. */
+async function startServer(options: ServerOptions) {
+  const url: string = await callHost('start', options)
   return {
-    url: (await nextMessage()).url as string,
+    url,
     grant: (installId: string, gift: { credits?: number; plan?: 'weekly' | 'yearly' }) =>
-      call('grant', [installId, gift]),
+      callHost('grant', url, installId, gift),
     /** Does what the clock would have done by then: deadlines and expiry. */
-    sweep: (daysAhead: number) => call('sweep', [daysAhead]),
-    async close() {
-      if (child.connected) child.disconnect()
-      await exited
-    }
+    sweep: (daysAhead: number) => callHost('sweep', url, daysAhead),
+    close: () => callHost('close', url)
   }
 }
 

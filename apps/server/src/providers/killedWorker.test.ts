@@ -1,9 +1,7 @@
-import { spawn } from 'node:child_process'
-import { once } from 'node:events'
 import { readFileSync } from 'node:fs'
-import { fileURLToPath } from 'node:url'
 import { LIMITS, type Shot } from '@photovideo/domain'
 import { expect, it, onTestFinished } from 'vitest'
+import { runPhotovideo } from '../testing/runPhotovideo'
 import { createTestStorage } from '../testing/startTestServer'
 import { TestUser } from '../testing/TestUser'
 import { FakeComfy } from './testing/fakeComfy'
@@ -12,7 +10,6 @@ import type { FakeJob } from './testing/fakeServer'
 import { KEY_ENV } from './testing/fixtures'
 import { eventually, useFixtures } from './testing/remoteRig'
 
-const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url))
 const WORDS = ['amber', 'birch', 'coral', 'dune', 'ember', 'fern']
 const fixtures = useFixtures()
 
@@ -22,17 +19,10 @@ function shotOf({ prompt }: FakeJob) {
 
 async function serve(dataDir: string, modelsFile: string) {
   const args = ['serve', '--port', '0', '--data-dir', dataDir, '--models', modelsFile]
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
-    env: { ...process.env, ...KEY_ENV, DATABASE_URL: undefined, PHOTOVIDEO_LOG_LEVEL: 'warn' },
-    stdio: ['ignore', 'pipe', 'inherit']
-  })
-  const exited = once(child, 'exit')
-  const kill = async () => void (child.kill('SIGKILL'), await exited)
+  const { url, output, stop } = await runPhotovideo(args, KEY_ENV)
+  const kill = async () => void (await stop('SIGKILL'))
   onTestFinished(kill)
-  let printed = ''
-  child.stdout.on('data', (text) => (printed += text))
-  const url = await eventually(() => /http:\S+/.exec(printed)?.[0] ?? expect.fail('Not listening'))
-  return { url, kill }
+  return { url: url || expect.fail(output.stderr), kill }
 }
 
 it('finishes six shots on each protocol after kill -9 in shot four, sending none twice', async () => {

@@ -1,28 +1,38 @@
 /**
- * `startTestServer` as a child process, for tests that cannot import the server. Fork it with the
- * options as one JSON argument. It sends `{url, dataDir}`, answers `{id, call, args}` with
- * `{id, error?}`, and stops when the channel closes.
+ * `startTestServer` for tests that cannot import the server. One process holds all of a run's
+ * servers, so the database engine and the networks load once. Fork it: it sends its address, takes
+ * `POST /CALL` with a JSON list of arguments, and stops when the channel closes.
  */
-import { startTestServer } from './startTestServer'
+import Fastify from 'fastify'
+import type { Grant } from '../wallet/grant'
+import { startTestServer, type TestServer, type TestServerOptions } from './startTestServer'
 
-interface Call {
-  id: unknown
-  call: 'grant' | 'sweep'
-  args: unknown[]
+const servers = new Map<string, TestServer>()
+
+const calls = {
+  async start(options: TestServerOptions) {
+    const server = await startTestServer(options)
+    servers.set(server.url, server)
+    return server.url
+  },
+  grant: (url: string, installId: string, gift: Grant) => servers.get(url)!.grant(installId, gift),
+  sweep: (url: string, daysAhead: number) => servers.get(url)!.sweep(daysAhead),
+  async close(url: string) {
+    const server = servers.get(url)!
+    servers.delete(url)
+    await server.close()
+  }
 }
 
-const server = await startTestServer(JSON.parse(process.argv[2] ?? '{}'))
+// A busy caller would not notice in time that an idle connection had been closed.
+const host = Fastify()
+host.server.keepAliveTimeout = 0
+for (const [name, call] of Object.entries(calls)) {
+  host.post<{ Body: unknown[] }>(`/${name}`, async ({ body }) => ({
+    result: await Reflect.apply(call, undefined, body)
+  }))
+}
 
-process.on('message', async ({ id, call, args }: Call) => {
-  try {
-    await Reflect.apply(server[call], server, args)
-    process.send!({ id })
-  } catch (error) {
-    process.send!({ id, error: String(error) })
-  }
-})
-
-const stop = () => server.close().finally(() => process.exit())
+const stop = () => Promise.all([...servers.keys()].map(calls.close)).finally(() => process.exit())
 process.once('disconnect', stop).once('SIGTERM', stop)
-if (process.connected) process.send!({ url: server.url, dataDir: server.dataDir })
-else await stop()
+process.send!(await host.listen({ host: '127.0.0.1', port: 0 }))
