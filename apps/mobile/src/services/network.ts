@@ -3,19 +3,26 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { SERVER_URL } from '@/config/server'
 
+const RECHECK_MS = 3000
+
 // "Online" means that our own server answers. Left alone, NetInfo would ask Google instead.
 NetInfo.configure({
   reachabilityUrl: `${SERVER_URL}/health`,
   reachabilityTest: async (response) => response.status === 204,
-  reachabilityShortTimeout: 3000,
+  reachabilityShortTimeout: RECHECK_MS,
   shouldFetchWiFiSSID: false,
   useNativeReachability: false
 })
 
+let recheck: ReturnType<typeof setTimeout> | undefined
+
 onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isInternetReachable }) => {
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     // Null while a check is under way: keeping the last answer stops the banner from blinking.
     if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable)
+    // With no connection NetInfo waits to be told of one, and not every system tells it.
+    clearTimeout(recheck)
+    if (isConnected === false) recheck = setTimeout(() => void NetInfo.refresh(), RECHECK_MS)
   })
 )
 
