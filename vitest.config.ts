@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config'
 
-const ALL = ['{packages/*,apps/server}/src/**/*.test.ts', 'scripts/*.test.ts']
+const PACKAGES = ['packages/*/src/**/*.test.ts', 'scripts/*.test.ts']
+const SERVER = ['apps/server/src/**/*.test.ts']
 
 /** These replace a module, change the environment, or share fixtures through a module. */
 const ISOLATED = [
@@ -11,12 +12,14 @@ const ISOLATED = [
 ]
 
 const patience = { testTimeout: 180_000, hookTimeout: 180_000 }
+/** One process serves many files, so the networks or the database load once. */
+const shared = { ...patience, exclude: ISOLATED, isolate: false }
 
 export default defineConfig({
   test: {
     projects: [
-      // One process serves many files, so the networks and the database load once.
-      { test: { ...patience, name: 'shared', include: ALL, exclude: ISOLATED, isolate: false } },
+      { test: { ...shared, name: 'packages', include: PACKAGES } },
+      { test: { ...shared, name: 'server', include: SERVER } },
       { test: { ...patience, name: 'isolated', include: ISOLATED } }
     ]
   }

@@ -17,18 +17,17 @@ interface Check {
 
 const LOGS = join(ROOT, '.cache/logs')
 /** More than the cores, since tests also wait on timers and on each other's processes. */
-const LANES = availableParallelism() + 3
+const LANES = availableParallelism() + 4
 
-function vitestShard(part: number): Check {
-  const command = ['vitest', 'run', '--maxWorkers=1', `--shard=${part}/2`]
-  return { name: `packages and server, part ${part}`, command }
+function vitestProject(project: string): Check {
+  const command = ['vitest', 'run', '--maxWorkers=1', `--project=${project}`]
+  return { name: `${project} tests`, command }
 }
 
 // Longest first, so that the short ones fill the cores at the end.
 const CHECKS: Check[] = [
   { name: 'browser', command: ['vitest', 'run', '-c', 'e2e/vitest.config.ts'], after: buildWeb },
-  vitestShard(1),
-  vitestShard(2),
+  ...['server', 'packages', 'isolated'].map(vitestProject),
   { name: 'app on iOS and Android', command: ['jest', '--runInBand'], cwd: MOBILE },
   {
     name: 'phone bundles',
@@ -56,8 +55,7 @@ async function passes({ name, command, cwd = ROOT, after }: Check): Promise<bool
   return status === 0
 }
 
-const browser = process.env.CHROMIUM_PATH ? [] : (['chromium'] as const)
-await ensurePrograms(['ffmpeg', 'exiftool', 'openssl', ...browser])
+await ensurePrograms(['ffmpeg', 'exiftool', 'openssl', 'chromium'])
 const depth = await ensureDepthWeights({})
 if (!depth.ready) fail(depth.reason)
 await Promise.all([buildServer(), prepareRenderer()])

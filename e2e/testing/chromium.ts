@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
+import { join } from 'node:path'
 import { chromium } from 'playwright-core'
+import { findChromium } from '../../scripts/setup/findChromium'
 
 export const WEB_BUILD =
   process.env.WEB_BUILD ?? join(import.meta.dirname, '../../apps/mobile/dist')
@@ -10,11 +11,5 @@ export const PHONE_SCREEN = { viewport: { width: 390, height: 844 } }
 /** From `CHROMIUM_PATH`, else from `PATH`, else Playwright's own download. */
 export function launchChromium() {
   if (!existsSync(WEB_BUILD)) throw new Error('There is no web build. `npm test` makes one.')
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name))
-    )
-  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path))
-  return chromium.launch({ executablePath })
+  return chromium.launch({ executablePath: findChromium() })
 }

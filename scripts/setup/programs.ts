@@ -1,11 +1,12 @@
 import { spawnSync } from 'node:child_process'
 import { fail, isOnPath, runStep, TOOL_ENV } from './commands'
+import { findChromium } from './findChromium'
 
 const PACKAGES = {
   ffmpeg: { apt: 'ffmpeg', brew: 'ffmpeg' },
   exiftool: { apt: 'libimage-exiftool-perl', brew: 'exiftool' },
   openssl: { apt: 'openssl', brew: 'openssl' },
-  chromium: { apt: 'chromium', brew: 'chromium' }
+  chromium: { apt: 'chromium-headless-shell', brew: 'chromium' }
 }
 export type Program = keyof typeof PACKAGES
 
@@ -17,7 +18,9 @@ function rootPrefix(): string[] | null {
 
 /** Installs what is missing through apt or brew; where it cannot, prints the one command. */
 export async function ensurePrograms(programs: Program[]): Promise<void> {
-  const missing = programs.filter((program) => !isOnPath(program))
+  const missing = programs.filter(
+    (each) => !(each === 'chromium' ? findChromium() : isOnPath(each))
+  )
   if (missing.length === 0) return
   console.error(`Installing ${missing.join(', ')}…`)
   const names = (manager: 'apt' | 'brew'): string[] =>

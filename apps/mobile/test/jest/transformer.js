@@ -8,7 +8,9 @@ const babelJest = require('babel-jest')
  */
 exports.createTransformer = ({ platform }) => {
   const compilerFor = (target) =>
-    babelJest.createTransformer({ caller: { name: 'metro', bundler: 'jest', platform: target } })
+    babelJest.createTransformer({
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform: target }
+    })
   const [own, common] = [compilerFor(platform), compilerFor('ios')]
 
   function process(source, path, options) {

@@ -20,11 +20,15 @@ export interface Answer<Body> {
 }
 
 export async function until<Value>(
-  read: () => Value | Promise<Value>
+  read: () => Value | Promise<Value>,
+  longestPauseMs = 250
 ): Promise<NonNullable<Value>> {
-  for (const giveUpAt = Date.now() + 120_000; Date.now() < giveUpAt; await pause(20)) {
+  const giveUpAt = Date.now() + 120_000
+  // A long wait slows down, to leave the CPU to whatever it waits for.
+  for (let pauseMs = 20; Date.now() < giveUpAt; pauseMs = Math.min(longestPauseMs, pauseMs * 1.3)) {
     const value = await read()
     if (value) return value
+    await pause(pauseMs)
   }
   throw new Error(`Gave up waiting for ${read}`)
 }

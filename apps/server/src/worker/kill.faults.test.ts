@@ -57,7 +57,7 @@ describe.concurrent.each(DATABASES)('kill -9 on the %s database', (database) => 
 
     /** On a busy machine a moment can be missed; the kill then comes just after it. */
     const untilMoment = (jobId: string, hasCome: () => Promise<unknown>) =>
-      until(async () => (await hasCome()) || (await user.job(jobId)).finishedAt)
+      until(async () => (await hasCome()) || (await user.job(jobId)).finishedAt, 20)
 
     async function killDuringSettlement(jobId: string, round: number) {
       if (!shared) {
