@@ -13,6 +13,8 @@ interface Check {
   command: string[]
   cwd?: string
   after?: () => Promise<void>
+  /** Gets more of the CPU, or it would be left running alone on one core. */
+  slowest?: boolean
 }
 
 const LOGS = join(ROOT, '.cache/logs')
@@ -27,8 +29,10 @@ function vitestProject(project: string): Check {
 // Longest first, so that the short ones fill the cores at the end.
 const CHECKS: Check[] = [
   { name: 'browser', command: ['vitest', 'run', '-c', 'e2e/vitest.config.ts'], after: buildWeb },
-  ...['server', 'packages', 'isolated'].map(vitestProject),
-  { name: 'app on iOS and Android', command: ['jest', '--runInBand'], cwd: MOBILE },
+  vitestProject('server'),
+  vitestProject('packages'),
+  { ...vitestProject('isolated'), slowest: true },
+  { name: 'app on iOS and Android', command: ['jest', '--runInBand'], cwd: MOBILE, slowest: true },
   {
     name: 'phone bundles',
     command: ['npm', 'run', '-s', 'export:native', '--', '--no-minify'],
@@ -45,11 +49,12 @@ function logPath(name: string): string {
 }
 
 /** Output is printed whole, so that two checks running at once stay readable. */
-async function passes({ name, command, cwd = ROOT, after }: Check): Promise<boolean> {
+async function passes({ name, command, cwd = ROOT, after, slowest }: Check): Promise<boolean> {
   const start = Date.now()
   await after?.()
   const log = openSync(logPath(name), 'w')
-  const status = await runCommand(command, { cwd, env: BUILD_ENV, stdio: ['ignore', log, log] })
+  const weighted = slowest ? command : ['nice', '-n', '2', ...command]
+  const status = await runCommand(weighted, { cwd, env: BUILD_ENV, stdio: ['ignore', log, log] })
   const verdict = status === 0 ? `${readFileSync(logPath(name), 'utf8')}✓` : '✗'
   console.log(`${verdict} ${name} (${Math.round((Date.now() - start) / 1000)} s)\n`)
   return status === 0
