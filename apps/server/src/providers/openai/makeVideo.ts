@@ -14,7 +14,7 @@ import { estimateProgress } from './estimateProgress'
 import { sendOnce } from './sendOnce'
 
 const FIRST_POLL_MS = 100
-const POLL_MS = 500
+const POLL_MS = 300
 /** A create that is cut off leaves a job whose id nobody knows, so a stop waits for its answer. */
 const CREATE_GRACE_MS = 3000
 const ID_PREFIX = 'id:'
