@@ -147,6 +147,17 @@ test('the player renews an expired link, pauses on a tap and scrubs on a drag', 
   expect(paused).toBe(true)
 })
 
+test('a result is called deleted only once the server has answered', async () => {
+  const { app, page, server } = await open()
+  await page.route(/\/jobs(\?|$)/, (route) => route.fulfill({ status: 500 }))
+  await app.reinstall()
+  await page.goto(`${server.url}/result/${crypto.randomUUID()}`)
+  await app.see("Result didn't load")
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
+  await page.reload()
+  await app.see('Result not found')
+})
+
 test('a Library of 1,000 draws only what is on screen, filters by type and marks expiry', async () => {
   const { app, page, account } = await open()
   const job = await finishedJob(account)

@@ -2,12 +2,12 @@ import { isUnfinished, type Job } from '@photovideo/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
+import { EmptyFeed } from '@/components/activity/EmptyFeed'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { goBack } from '@/components/ui/Header'
 import { Page } from '@/components/ui/Page'
 import { Spinner } from '@/components/ui/Spinner'
 import { useJob } from '@/hooks/useJob'
-import { useFeedStatus } from '@/hooks/useJobs'
 import { useOnline } from '@/hooks/useOnline'
 import { useMutation } from '@tanstack/react-query'
 import { confirmDeleteJob } from '@/services/deleting'
@@ -47,19 +47,19 @@ function NoResult({ job }: { job?: Job }): ReactElement {
     )
   }
   return (
-    <EmptyState
-      icon="film"
-      title="Result not found"
-      message="It was deleted, or made on another device."
-      action={action}
-    />
+    <EmptyFeed screen="Result">
+      <EmptyState
+        icon="film"
+        title="Result not found"
+        message="It was deleted, or made on another device."
+        action={action}
+      />
+    </EmptyFeed>
   )
 }
 
 export function ResultScreen(): ReactElement {
   const job = useJob(useLocalSearchParams<{ id: string }>().id)
-  const loading = useFeedStatus() === 'loading'
-  const online = useOnline()
   const deleting = useMutation({
     mutationFn: confirmDeleteJob,
     onSuccess: (deleted) => deleted && goBack()
@@ -69,7 +69,7 @@ export function ResultScreen(): ReactElement {
     return <FinishedResult job={job} onDelete={() => deleting.mutate(job)} />
   return (
     <Page back title="Result">
-      {(loading && online) || deleting.isPending || deleting.data ? (
+      {deleting.isPending || deleting.data ? (
         <View className="grow justify-center">
           <Spinner />
         </View>
